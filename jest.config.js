@@ -2,6 +2,7 @@ module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  testEnvironment: './test/environment.js',
   roots: ['<rootDir>/src', '<rootDir>/scripts', '<rootDir>/test'],
   // The first test of a run compiles React Native with a cold transform cache.
   testTimeout: 120_000,
