@@ -6,8 +6,7 @@ export interface Coordinates {
 export type LocationFailure = 'denied' | 'blocked' | 'disabled' | 'timeout';
 
 export type LocationResult =
-  | { status: 'success'; coordinates: Coordinates }
-  | { status: LocationFailure };
+  { status: 'success'; coordinates: Coordinates } | { status: LocationFailure };
 
 export interface LocationService {
   /** Never shows a permission dialog. */

@@ -4,6 +4,11 @@ import type { ContentSource } from '../data/contentSource';
 import type { DatabaseDriver } from '../database/connection';
 import type { LocationService } from './location';
 
+export interface AppearanceService {
+  /** Themes the system's own controls, such as the keyboard. Null follows the device. */
+  setColorScheme(scheme: 'light' | 'dark' | null): void;
+}
+
 export interface Clock {
   getNow(): Date;
 }
@@ -38,14 +43,18 @@ export interface SplashService {
 
 export interface TimePickerProps {
   title: string;
-  /** `HH:mm` */
-  initialTime: string;
-  onConfirm(time: string): void;
+  confirmLabel: string;
+  cancelLabel: string;
+  is24Hour: boolean;
+  /** Only the local hour and minute are used. */
+  initialTime: Date;
+  onConfirm(time: Date): void;
   onCancel(): void;
 }
 
 /** Everything that differs between the phone, the browser preview and the tests. */
 export interface Services {
+  appearance: AppearanceService;
   clock: Clock;
   content: ContentSource;
   database: DatabaseDriver;

@@ -2,7 +2,7 @@ import * as adhan from 'adhan';
 
 import type { Coordinates } from '../../services/location';
 import { addDays, type DateKey } from '../time/dates';
-import { HOUR_MS, MINUTE_MS } from './durations';
+import { HOUR_MS, MINUTE_MS } from '../time/durations';
 import { createMethodInput } from './methods';
 import {
   MAX_ADJUSTMENT_MINUTES,

@@ -61,11 +61,6 @@ function createMatchers(words: string[]): Matcher[] {
   ];
 }
 
-/** Builds the search index, so that the first keystroke does not have to. */
-export function prepareCitySearch(): void {
-  getIndex();
-}
-
 /** Returns the best matches for `query`. Equally good matches are in order of search priority. */
 export function searchCities(query: string, limit: number = DEFAULT_RESULT_LIMIT): City[] {
   const spellings = listSpellings(query).filter(words => words.length > 0);

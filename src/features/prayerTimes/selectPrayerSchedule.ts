@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from './durations';
+import { HOUR_MS, MINUTE_MS } from '../time/durations';
 import { PRAYERS, type Prayer, type PrayerTimesRow } from './types';
 
 // Half a day, plus a margin for the variable length of a solar day.

@@ -1,0 +1,19 @@
+import { createRoot } from 'react-dom/client';
+
+import { App } from '../src/app/App';
+import { createPreviewServices } from './createPreviewServices';
+
+async function startPreview(): Promise<void> {
+  const switches = new URLSearchParams(window.location.search);
+  // A phone has its fonts from the start. A late font would move the reader's cards.
+  const fontLoads: Promise<FontFace>[] = [];
+  document.fonts.forEach(font => fontLoads.push(font.load()));
+  const [services] = await Promise.all([createPreviewServices(switches), ...fontLoads]);
+
+  const container = document.getElementById('root')!;
+  container.classList.toggle('full-width', switches.has('tablet'));
+  performance.mark('app-start');
+  createRoot(container).render(<App services={services} />);
+}
+
+startPreview();

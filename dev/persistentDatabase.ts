@@ -1,0 +1,48 @@
+import type { Database, SqlJsStatic } from 'sql.js';
+
+import type { DatabaseConnection, DatabaseDriver } from '../src/database/connection';
+import { queryRows, runTransaction } from '../test/sqlJs';
+
+const STORAGE_KEY = 'teduh.db';
+
+function encodeFile(file: Uint8Array): string {
+  return new TextDecoder('utf-16le').decode(Uint16Array.from(file));
+}
+
+function decodeFile(text: string): Uint8Array {
+  return Uint8Array.from(text, character => character.charCodeAt(0));
+}
+
+/** SQLite in WebAssembly. The whole file is saved to `localStorage` with each commit. */
+export function createPersistentDatabase(sqlJs: SqlJsStatic): DatabaseDriver {
+  let loaded: { database: Database; text: string | null } | null = null;
+
+  /** Loads the file again if another tab has changed it, or if the last save failed. */
+  function getDatabase(): Database {
+    const text = localStorage.getItem(STORAGE_KEY);
+    if (!loaded || loaded.text !== text) {
+      loaded?.database.close();
+      loaded = { database: new sqlJs.Database(text === null ? null : decodeFile(text)), text };
+    }
+    return loaded.database;
+  }
+
+  const connection: DatabaseConnection = {
+    query: async statement => queryRows(getDatabase(), statement),
+    async executeBatch(statements) {
+      const database = getDatabase();
+      runTransaction(database, statements);
+      loaded = { database, text: encodeFile(database.export()) };
+      localStorage.setItem(STORAGE_KEY, loaded.text!);
+    },
+  };
+
+  return {
+    open: async () => connection,
+    async archive() {
+      const text = localStorage.getItem(STORAGE_KEY) ?? '';
+      localStorage.setItem(`${STORAGE_KEY}.archive-${Date.now()}`, text);
+      localStorage.removeItem(STORAGE_KEY);
+    },
+  };
+}

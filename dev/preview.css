@@ -1,0 +1,60 @@
+@font-face {
+  font-family: 'AmiriQuran-Regular';
+  src: url('../src/assets/fonts/AmiriQuran-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'Manrope-Bold';
+  src: url('../src/assets/fonts/Manrope-Bold.ttf');
+}
+
+@font-face {
+  font-family: 'Manrope-ExtraBold';
+  src: url('../src/assets/fonts/Manrope-ExtraBold.ttf');
+}
+
+@font-face {
+  font-family: 'PlusJakartaSans-Regular';
+  src: url('../src/assets/fonts/PlusJakartaSans-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'PlusJakartaSans-SemiBold';
+  src: url('../src/assets/fonts/PlusJakartaSans-SemiBold.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+body {
+  background: #07110d;
+  -webkit-tap-highlight-color: transparent;
+  user-select: none;
+}
+
+#root {
+  display: flex;
+  margin: 0 auto;
+}
+
+/* Phones draw their scroll indicators over the content. */
+* {
+  scrollbar-width: none;
+}
+
+@media (min-width: 520px) {
+  body {
+    background: #1a2d27;
+  }
+
+  #root:not(.full-width) {
+    /* Makes this element the containing block of the sheets, which have a fixed position. */
+    transform: translateZ(0);
+    width: 390px;
+  }
+}

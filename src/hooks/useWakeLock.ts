@@ -1,0 +1,15 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import { useServices } from '../services/servicesContext';
+
+/** Keeps the display on while the calling screen is focused. */
+export function useWakeLock(): void {
+  const { wakeLock } = useServices();
+  useFocusEffect(
+    useCallback(() => {
+      wakeLock.acquire();
+      return () => wakeLock.release();
+    }, [wakeLock]),
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/atoms/AppText';
+import { Button } from '../../components/atoms/Button';
+import { Card } from '../../components/atoms/Card';
+import { Sheet } from '../../components/molecules/Sheet';
+import { licences } from '../../data/generated/about.json';
+import { spacing } from '../../theme/spacing';
+
+export function LicencesSheet({ onClose }: { onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet isTall onClose={onClose} testID="licences-sheet" title={t('about.licences')}>
+      {dismiss => (
+        <>
+          {licences.map(({ holders, text }) => (
+            <Card key={text} style={styles.card}>
+              <AppText variant="caption">{holders.join('\n')}</AppText>
+              <AppText variant="caption" color="textSecondary">
+                {text}
+              </AppText>
+            </Card>
+          ))}
+          <Button variant="tonal" label={t('common.close')} onPress={dismiss} />
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+});

@@ -1,0 +1,87 @@
+import dayjs from 'dayjs';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/atoms/AppText';
+import { PressableScale } from '../../components/atoms/PressableScale';
+import { SessionDot } from '../../components/atoms/SessionDot';
+import type { DateKey } from '../../features/time/dates';
+import { useFormatters } from '../../i18n/useFormatters';
+import { radii } from '../../theme/radii';
+import { spacing, TOUCH_TARGET_SIZE } from '../../theme/spacing';
+import { createThemedStyles } from '../../theme/themeContext';
+import { fontScaleLimits } from '../../theme/typography';
+
+interface Props {
+  date: DateKey;
+  today: DateKey;
+  hasMorning: boolean;
+  hasEvening: boolean;
+  isSelected: boolean;
+  onSelect(date: DateKey): void;
+}
+
+export const DayCell = memo(function DayCell({
+  date,
+  today,
+  hasMorning,
+  hasEvening,
+  isSelected,
+  onSelect,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const styles = useStyles();
+  const isFuture = date > today;
+  const labelParts = [
+    date === today && t('calendar.today'),
+    formatDate(date, 'weekdayAndDate'),
+    hasMorning && t('calendar.completed.morning'),
+    hasEvening && t('calendar.completed.evening'),
+  ];
+
+  return (
+    <PressableScale
+      aria-checked={isSelected}
+      label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => onSelect(date)}
+      role="radio"
+      style={styles.cell}
+      testID={`calendar-day-${date}`}
+    >
+      <View style={[styles.frame, isSelected && styles.selected, date === today && styles.today]}>
+        <AppText
+          variant={isFuture ? 'body' : 'number'}
+          color={isFuture ? 'textSecondary' : 'text'}
+          maxFontSizeMultiplier={fontScaleLimits.grid}
+          style={styles.number}
+        >
+          {dayjs(date).date()}
+        </AppText>
+        <View style={styles.dots}>
+          <SessionDot isFilled={hasMorning} session="morning" testID={`calendar-morning-${date}`} />
+          <SessionDot isFilled={hasEvening} session="evening" testID={`calendar-evening-${date}`} />
+        </View>
+      </View>
+    </PressableScale>
+  );
+});
+
+const useStyles = createThemedStyles(colors => ({
+  cell: { flex: 1, paddingVertical: 1 },
+  frame: {
+    alignItems: 'center',
+    borderColor: colors.card,
+    borderRadius: radii.cell,
+    borderWidth: 2,
+    gap: 2,
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingBottom: 2,
+  },
+  selected: { backgroundColor: colors.surfaceMiddle, borderColor: colors.surfaceMiddle },
+  today: { borderColor: colors.heading },
+  number: { lineHeight: 20 },
+  dots: { flexDirection: 'row', gap: spacing.xxs },
+}));

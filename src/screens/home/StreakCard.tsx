@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/atoms/AppText';
+import { Card } from '../../components/atoms/Card';
+import { Icon } from '../../components/atoms/Icon';
+import { FlameIcon } from '../../components/atoms/icons';
+import { SessionDot } from '../../components/atoms/SessionDot';
+import { SESSIONS } from '../../data/types';
+import { useToday } from '../../features/storesContext';
+import { spacing } from '../../theme/spacing';
+
+export function StreakCard(): ReactElement {
+  const { t } = useTranslation();
+  const { streak, recentDays } = useToday(today => today.summary);
+  const sessionCount = recentDays.flatMap(day => day.completedSessions).length;
+
+  return (
+    <Card background="surfaceLow" style={styles.card} testID="home-streak">
+      <Icon glyph={FlameIcon} color="goldText" />
+      <View style={styles.text}>
+        <AppText variant="label">
+          {streak > 0 ? t('home.streak', { dayCount: streak }) : t('home.noStreak')}
+        </AppText>
+        {streak === 0 && (
+          <AppText variant="caption" color="textSecondary">
+            {t('home.streakHint')}
+          </AppText>
+        )}
+      </View>
+      <View
+        accessible
+        aria-label={t('home.recentDays', { sessionCount })}
+        role="img"
+        style={styles.days}
+      >
+        {recentDays.map(({ date, completedSessions }) => (
+          <View key={date} style={styles.day}>
+            {SESSIONS.map(session => (
+              <SessionDot
+                key={session}
+                isFilled={completedSessions.includes(session)}
+                session={session}
+              />
+            ))}
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  text: { flex: 1 },
+  days: { flexDirection: 'row', justifyContent: 'space-between', maxWidth: 160, width: '33%' },
+  day: { gap: spacing.xxs },
+});

@@ -1,0 +1,70 @@
+import { memo, useDeferredValue, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import type { ContentItem } from '../../data/types';
+import type { Recitation } from '../../features/recitation/recitation';
+import { useTextOptions } from '../../features/settings/useTextOptions';
+import { contentColumn, spacing } from '../../theme/spacing';
+import { ItemCard } from './ItemCard';
+import { CARD_GAP, LANDING_INSET } from './listLayout';
+import { useListController } from './useListController';
+
+const ANCHOR_FIRST_VISIBLE_CARD = { minIndexForVisible: 0 };
+
+interface Props {
+  recitation: Recitation;
+  onOpenActions(item: ContentItem): void;
+}
+
+export const ItemList = memo(function ItemList({ recitation, onOpenActions }: Props): ReactElement {
+  const { items } = recitation;
+  // Deferred, so that the size slider stays responsive while every card is laid out again.
+  const textOptions = useDeferredValue(useTextOptions());
+  const { mountedRange, viewportHeight, scrollRef, scrollProps, setCardHeight, isFlinging } =
+    useListController(recitation);
+  const windowHeight = useWindowDimensions().height;
+
+  // Both leave enough content below any mounted card for it to reach the top of the viewport.
+  const paddingBottom = mountedRange.end < items.length ? windowHeight : 0;
+  const lastCardStyle = [
+    styles.lastCard,
+    { minHeight: (viewportHeight || windowHeight) + LANDING_INSET },
+  ];
+
+  return (
+    <Animated.ScrollView
+      ref={scrollRef}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+      maintainVisibleContentPosition={ANCHOR_FIRST_VISIBLE_CARD}
+      scrollEventThrottle={16}
+      testID="recitation-list"
+      {...scrollProps}
+    >
+      {items.slice(mountedRange.start, mountedRange.end).map((item, offset) => {
+        const index = mountedRange.start + offset;
+        return (
+          <View
+            key={item.id}
+            onLayout={event => setCardHeight(index, event.nativeEvent.layout.height)}
+            style={[styles.card, index === items.length - 1 && lastCardStyle]}
+          >
+            <ItemCard
+              isFlinging={isFlinging}
+              item={item}
+              onOpenActions={onOpenActions}
+              recitation={recitation}
+              textOptions={textOptions}
+            />
+          </View>
+        );
+      })}
+    </Animated.ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { ...contentColumn, paddingHorizontal: spacing.page },
+  card: { paddingTop: CARD_GAP },
+  lastCard: { paddingBottom: spacing.page },
+});

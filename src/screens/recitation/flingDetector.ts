@@ -1,0 +1,31 @@
+const MAXIMUM_EVENT_INTERVAL_MS = 80;
+
+// A jump, as a screen reader or a layout change makes, reports fewer events than this.
+const MINIMUM_EVENT_COUNT = 3;
+
+export interface FlingDetector {
+  recordScroll(): void;
+  isFlinging(): boolean;
+}
+
+/**
+ * Detects a list that is still moving from the timing of its scroll events. Unlike a flag set by
+ * the momentum events, it cannot stay set after a missed event and block every later tap.
+ */
+export function createFlingDetector(): FlingDetector {
+  let lastEventTime = -Infinity;
+  let eventCount = 0;
+
+  function hasRecentEvent(): boolean {
+    const elapsedTime = Date.now() - lastEventTime;
+    return elapsedTime >= 0 && elapsedTime <= MAXIMUM_EVENT_INTERVAL_MS;
+  }
+
+  return {
+    recordScroll() {
+      eventCount = hasRecentEvent() ? eventCount + 1 : 1;
+      lastEventTime = Date.now();
+    },
+    isFlinging: () => hasRecentEvent() && eventCount >= MINIMUM_EVENT_COUNT,
+  };
+}
