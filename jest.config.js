@@ -1,7 +1,7 @@
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', './test/setup.js'],
   testEnvironment: './test/environment.js',
   roots: ['<rootDir>/src', '<rootDir>/scripts', '<rootDir>/test'],
   // The first test of a run compiles React Native with a cold transform cache.

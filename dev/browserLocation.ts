@@ -17,6 +17,7 @@ export function createBrowserLocation(forcedFailure: LocationFailure | null): Lo
     hasPermission: async () =>
       (await navigator.permissions.query({ name: 'geolocation' })).state === 'granted',
     requestCoordinates: async () => (forcedFailure ? { status: forcedFailure } : readPosition()),
+    // eslint-disable-next-line no-alert
     openSystemSettings: () => window.alert('On a phone, this opens the system settings.'),
   };
 }

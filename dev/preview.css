@@ -34,6 +34,8 @@ body,
 body {
   background: #07110d;
   -webkit-tap-highlight-color: transparent;
+  /* Phones place glyphs at fractional positions. */
+  text-rendering: geometricPrecision;
   user-select: none;
 }
 

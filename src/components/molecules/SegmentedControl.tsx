@@ -36,6 +36,8 @@ export function SegmentedControl<Value extends string>({
   const styles = useStyles();
   const selectedStyle = isOnHero ? styles.heroSelected : styles.selected;
   const unselectedColor = isOnHero ? 'onFilledSecondary' : 'textSecondary';
+  // Nearly equal widths, with room for one long label.
+  const minWidth = `${80 / options.length}%` as const;
   return (
     <View aria-label={label} role="radiogroup" style={[styles.track, isOnHero && styles.heroTrack]}>
       {options.map(option => {
@@ -47,7 +49,7 @@ export function SegmentedControl<Value extends string>({
             label={option.fullLabel ?? option.label}
             onPress={() => onSelect(option.value)}
             role="radio"
-            style={styles.option}
+            style={[styles.option, { minWidth }]}
             testID={`${testID}-${option.value}`}
           >
             <View style={[styles.pill, isSelected && selectedStyle]}>

@@ -13,7 +13,7 @@ const en = {
     prompt: 'Set your location to see them',
     permissionWithdrawn: 'Location access was turned off',
     useTown: 'Use {{name}}',
-    method: 'Calculation method',
+    method: 'Method',
     methodName: {
       jakim: 'JAKIM (Malaysia)',
       singapore: 'MUIS (Singapore)',
@@ -59,7 +59,7 @@ const ms: typeof en = {
     prompt: 'Tetapkan lokasi untuk melihatnya',
     permissionWithdrawn: 'Akses lokasi telah dimatikan',
     useTown: 'Guna {{name}}',
-    method: 'Kaedah pengiraan',
+    method: 'Kaedah',
     methodName: {
       jakim: 'JAKIM (Malaysia)',
       singapore: 'MUIS (Singapura)',

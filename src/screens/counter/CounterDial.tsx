@@ -33,7 +33,10 @@ function CountRing({ diameter }: { diameter: number }): ReactElement {
       <ProgressRing progress={progress} thickness={2.8} />
       <Text
         allowFontScaling={false}
-        style={[styles.count, { fontSize, lineHeight: diameter * 0.46 }]}
+        style={[
+          styles.count,
+          { fontSize, letterSpacing: fontSize * -0.04, lineHeight: diameter * 0.46 },
+        ]}
         testID="counter-count"
       >
         {count}

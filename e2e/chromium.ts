@@ -1,0 +1,22 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import type { LaunchOptions } from '@playwright/test';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
+
+function findChromium(): string {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = directories.flatMap(directory =>
+    EXECUTABLE_NAMES.map(name => path.join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH || candidates.find(existsSync);
+  if (!executablePath) {
+    throw new Error('Chromium was not found on PATH. Install it, or set CHROMIUM_PATH.');
+  }
+  return executablePath;
+}
+
+export function getLaunchOptions(): LaunchOptions {
+  return { executablePath: findChromium() };
+}
