@@ -2,6 +2,8 @@ import { createRoot } from 'react-dom/client';
 
 import { App } from '../src/app/App';
 import { createPreviewServices } from './createPreviewServices';
+import { emulateFontScale } from './emulateFontScale';
+import { keepTestIdsUnique } from './uniqueTestIds';
 
 async function startPreview(): Promise<void> {
   const switches = new URLSearchParams(window.location.search);
@@ -12,6 +14,10 @@ async function startPreview(): Promise<void> {
 
   const container = document.getElementById('root')!;
   container.classList.toggle('full-width', switches.has('tablet'));
+  if (switches.has('fontScale')) {
+    emulateFontScale(Number(switches.get('fontScale')));
+  }
+  keepTestIdsUnique();
   performance.mark('app-start');
   createRoot(container).render(<App services={services} />);
 }

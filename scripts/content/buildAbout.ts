@@ -9,9 +9,14 @@ interface PackageManifest {
   dependencies: Record<string, string>;
 }
 
+interface Work {
+  name: string;
+  /** Empty where the licence text holds it, or the package has none. */
+  copyright: string;
+}
+
 interface Licence {
-  /** `<package>: <copyright line>` for each package under this licence. */
-  holders: string[];
+  works: Work[];
   text: string;
 }
 
@@ -38,9 +43,12 @@ function unwrapLines(text: string): string {
   return text.replace(/(?<=\S) *\n(?=\S)/g, ' ').trim();
 }
 
-function formatHolder(packageName: string): string {
-  const copyrightLine = /^Copyright .*/m.exec(readLicenceText(packageName))?.[0];
-  return copyrightLine ? `${packageName}: ${copyrightLine}` : packageName;
+function describePackage(name: string): Work {
+  return { name, copyright: /^Copyright .*/m.exec(readLicenceText(name))?.[0] ?? '' };
+}
+
+function describeFont(name: string): Work {
+  return { name, copyright: `Copyright The ${name} Project Authors` };
 }
 
 /** Collects the app's version, and the licences of its direct dependencies and fonts. */
@@ -53,17 +61,17 @@ export function buildAbout(): { appVersion: string; licences: Licence[] } {
   const mitText = readLicenceText('react');
   const fontText = readLicenceText('@expo-google-fonts/manrope', /^LICENSE_FONT$/);
   const licences = [
-    { holders: mitNames.map(formatHolder), text: mitText.slice(mitText.indexOf(MIT_TEXT_START)) },
+    { works: mitNames.map(describePackage), text: mitText.slice(mitText.indexOf(MIT_TEXT_START)) },
     ...packageNames
       .filter(name => !mitNames.includes(name))
-      .map(name => ({ holders: [name], text: readLicenceText(name) })),
+      .map(name => ({ works: [{ name, copyright: '' }], text: readLicenceText(name) })),
     {
-      holders: ['Amiri Quran', 'Manrope', 'Plus Jakarta Sans'],
+      works: ['Amiri Quran', 'Manrope', 'Plus Jakarta Sans'].map(describeFont),
       text: fontText.slice(fontText.indexOf('SIL OPEN FONT LICENSE')).replace(/^-+$/gm, ''),
     },
   ];
   return {
     appVersion: version,
-    licences: licences.map(({ holders, text }) => ({ holders, text: unwrapLines(text) })),
+    licences: licences.map(({ works, text }) => ({ works, text: unwrapLines(text) })),
   };
 }

@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../theme/spacing';
 import { AppText } from '../atoms/AppText';
+
+const NARROW_WINDOW_WIDTH = 360;
 
 export interface PageTitleProps {
   eyebrow: string;
@@ -17,6 +19,7 @@ export function PageTitle({
   actions,
   eyebrowTestID,
 }: PageTitleProps): ReactElement {
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
     <View style={styles.row}>
       <View style={styles.text}>
@@ -24,7 +27,7 @@ export function PageTitle({
           {eyebrow}
         </AppText>
         <AppText
-          variant="pageTitle"
+          variant={isNarrow ? 'sheetTitle' : 'pageTitle'}
           color="heading"
           adjustsFontSizeToFit
           numberOfLines={1}

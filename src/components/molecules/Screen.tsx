@@ -8,7 +8,11 @@ import { createThemedStyles } from '../../theme/themeContext';
 /** Keeps content clear of the top and side insets. Content scrolls under the bottom inset. */
 export function Screen({ children }: { children: ReactNode }): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
-  const padding = { paddingTop: top + spacing.xs, paddingLeft: left, paddingRight: right };
+  const padding = {
+    paddingTop: Math.max(top, spacing.xs) + spacing.xs,
+    paddingLeft: left,
+    paddingRight: right,
+  };
   return <View style={[useStyles().screen, padding]}>{children}</View>;
 }
 

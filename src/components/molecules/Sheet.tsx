@@ -1,7 +1,8 @@
 import { TrueSheet, type TrueSheetProps } from '@lodev09/react-native-true-sheet';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii } from '../../theme/radii';
 import { spacing } from '../../theme/spacing';
@@ -37,6 +38,9 @@ export function Sheet({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const { top, bottom } = useSafeAreaInsets();
+  // Leaves a strip of the page that dismisses the sheet when tapped.
+  const maximumHeight = useWindowDimensions().height - top - bottom - spacing.lg;
   const sheetRef = useRef<TrueSheet>(null);
   const scrollRef = useRef<ScrollView>(null);
   const dismiss: Dismiss = async () => sheetRef.current?.dismiss();
@@ -56,11 +60,12 @@ export function Sheet({
       backgroundColor={colors.sheet}
       backgroundStyle={{ backgroundColor: colors.sheet }}
       cornerRadius={radii.sheet}
-      detents={[isTall ? 0.92 : 'auto']}
+      detents={[isTall ? 1 : 'auto']}
       dimColor={colors.scrim}
       dimOpacity={0.6}
       grabberOptions={{ adaptive: false, color: colors.surfaceHigh, topMargin: 12, width: 40 }}
       initialDetentIndex={0}
+      maxContentHeight={maximumHeight}
       onDidDismiss={onClose}
       onDismissAttempt={dismiss}
       scrollableRef={scrollRef}

@@ -52,5 +52,5 @@ export const VerseList = memo(function VerseList({ verses, textOptions }: Props)
 
 const styles = StyleSheet.create({
   list: { gap: spacing.md },
-  verse: { gap: spacing.xxs },
+  verse: { gap: spacing.xxs + 2 },
 });

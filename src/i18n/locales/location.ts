@@ -25,6 +25,7 @@ const en = {
     coordinatesDescription: 'You can also paste both numbers into either box.',
     field: { latitude: 'Latitude', longitude: 'Longitude' },
     example: { latitude: '3.139', longitude: '101.687' },
+    placeholder: 'For example, {{example}}',
     fieldError: {
       empty: '{{field}} is missing.',
       notANumber: '{{field}} must be a number, such as {{example}}.',
@@ -68,6 +69,7 @@ const ms: typeof en = {
     coordinatesDescription: 'Anda juga boleh menampal kedua-dua nombor ke dalam mana-mana kotak.',
     field: { latitude: 'Latitud', longitude: 'Longitud' },
     example: en.location.example,
+    placeholder: 'Contohnya {{example}}',
     fieldError: {
       empty: '{{field}} belum diisi.',
       notANumber: '{{field}} mestilah nombor, contohnya {{example}}.',

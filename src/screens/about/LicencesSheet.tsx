@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
@@ -15,9 +15,20 @@ export function LicencesSheet({ onClose }: { onClose(): void }): ReactElement {
     <Sheet isTall onClose={onClose} testID="licences-sheet" title={t('about.licences')}>
       {dismiss => (
         <>
-          {licences.map(({ holders, text }) => (
+          {licences.map(({ works, text }) => (
             <Card key={text} style={styles.card}>
-              <AppText variant="caption">{holders.join('\n')}</AppText>
+              {works.map(({ name, copyright }) => (
+                <View key={name}>
+                  <AppText variant="smallLabel" color="heading">
+                    {name}
+                  </AppText>
+                  {copyright !== '' && (
+                    <AppText variant="caption" color="textSecondary">
+                      {copyright}
+                    </AppText>
+                  )}
+                </View>
+              ))}
               <AppText variant="caption" color="textSecondary">
                 {text}
               </AppText>

@@ -97,6 +97,7 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     gap: spacing.xs,
     justifyContent: 'center',
+    marginHorizontal: -spacing.xs,
     pointerEvents: 'box-none',
   },
   control: {
@@ -107,6 +108,7 @@ const useStyles = createThemedStyles(colors => ({
     flex: 1,
     gap: spacing.xxs,
     maxWidth: 96,
+    paddingHorizontal: 2,
     paddingVertical: spacing.sm,
   },
 }));

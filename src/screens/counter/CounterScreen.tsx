@@ -32,7 +32,7 @@ function CounterLayout(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const padding = {
-    paddingTop: insets.top + spacing.xs,
+    paddingTop: Math.max(insets.top, spacing.xs) + spacing.xs,
     paddingBottom: insets.bottom + spacing.sm,
     paddingLeft: insets.left + spacing.page,
     paddingRight: insets.right + spacing.page,

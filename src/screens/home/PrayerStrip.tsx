@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   location: { alignItems: 'center', flexDirection: 'row', flexShrink: 1, gap: spacing.xxs + 2 },
   name: { flexShrink: 1 },

@@ -11,6 +11,8 @@ import { SESSIONS } from '../../data/types';
 import { useToday } from '../../features/storesContext';
 import { spacing } from '../../theme/spacing';
 
+const ICON_SIZE = 22;
+
 export function StreakCard(): ReactElement {
   const { t } = useTranslation();
   const { streak, recentDays } = useToday(today => today.summary);
@@ -18,17 +20,10 @@ export function StreakCard(): ReactElement {
 
   return (
     <Card background="surfaceLow" style={styles.card} testID="home-streak">
-      <Icon glyph={FlameIcon} color="goldText" />
-      <View style={styles.text}>
-        <AppText variant="label">
-          {streak > 0 ? t('home.streak', { dayCount: streak }) : t('home.noStreak')}
-        </AppText>
-        {streak === 0 && (
-          <AppText variant="caption" color="textSecondary">
-            {t('home.streakHint')}
-          </AppText>
-        )}
-      </View>
+      <Icon glyph={FlameIcon} color="goldText" size={ICON_SIZE} />
+      <AppText variant="label" style={styles.title}>
+        {streak > 0 ? t('home.streak', { dayCount: streak }) : t('home.noStreak')}
+      </AppText>
       <View
         accessible
         aria-label={t('home.recentDays', { sessionCount })}
@@ -47,6 +42,11 @@ export function StreakCard(): ReactElement {
           </View>
         ))}
       </View>
+      {streak === 0 && (
+        <AppText variant="caption" color="textSecondary" style={styles.hint}>
+          {t('home.streakHint')}
+        </AppText>
+      )}
     </Card>
   );
 }
@@ -54,12 +54,15 @@ export function StreakCard(): ReactElement {
 const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
+    columnGap: spacing.sm,
     flexDirection: 'row',
-    gap: spacing.sm,
+    flexWrap: 'wrap',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  text: { flex: 1 },
+  title: { flex: 1 },
+  // A row of its own, aligned with the title.
+  hint: { paddingLeft: ICON_SIZE + spacing.sm, width: '100%' },
   days: { flexDirection: 'row', justifyContent: 'space-between', maxWidth: 160, width: '33%' },
   day: { gap: spacing.xxs },
 });

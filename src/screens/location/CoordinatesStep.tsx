@@ -56,7 +56,7 @@ export function CoordinatesStep({ texts, onChangeTexts, onSuggest, onBack }: Pro
             label={label}
             onChangeText={text => onChangeTexts({ ...texts, [field]: text })}
             onSubmitEditing={submitCoordinates}
-            placeholder={example}
+            placeholder={t('location.placeholder', { example })}
             testID={`location-${field}`}
             value={texts[field]}
           />
