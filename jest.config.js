@@ -3,6 +3,7 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', './test/setup.js'],
   testEnvironment: './test/environment.js',
+  clearMocks: true,
   roots: ['<rootDir>/src', '<rootDir>/scripts', '<rootDir>/test'],
   // The first test of a run compiles React Native with a cold transform cache.
   testTimeout: 120_000,

@@ -18,3 +18,11 @@ jest.mock('@lodev09/react-native-true-sheet', () => {
   }
   return { ...libraryMock, TrueSheet };
 });
+
+// React reports each commit to this hook, provided that it exists before the renderer loads.
+// `recordRenders` listens to it.
+global.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+  supportsFiber: true,
+  inject: () => 1,
+  onCommitFiberRoot() {},
+};
