@@ -1,6 +1,6 @@
 // Prints the prayer times of every JAKIM zone for one year as CSV, with times in UTC+8.
 import { calculatePrayerTimes } from '../src/features/prayerTimes/calculatePrayerTimes';
-import { HOUR_MS } from '../src/features/prayerTimes/durations';
+import { HOUR_MS } from '../src/features/time/durations';
 import { NO_ADJUSTMENTS, PRAYERS } from '../src/features/prayerTimes/types';
 import { listZones, type JakimZone } from '../src/features/prayerTimes/zones';
 import { addDays, type DateKey } from '../src/features/time/dates';
