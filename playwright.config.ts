@@ -6,7 +6,7 @@ const PORT = 4273;
 const BASE_URL = `http://127.0.0.1:${PORT}`;
 
 // A separate output directory, so that another build of the preview cannot replace the served files.
-const VITE_OPTIONS = '--config dev/vite.config.mts --outDir ../dist/e2e --logLevel warn';
+const VITE_OPTIONS = '--config dev/vite.config.mts --outDir ../dist/e2e --logLevel error';
 
 export default defineConfig({
   testDir: 'e2e',

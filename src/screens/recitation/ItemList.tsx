@@ -21,12 +21,18 @@ export const ItemList = memo(function ItemList({ recitation, onOpenActions }: Pr
   const { items } = recitation;
   // Deferred, so that the size slider stays responsive while every card is laid out again.
   const textOptions = useDeferredValue(useTextOptions());
-  const { mountedRange, viewportHeight, scrollRef, scrollProps, setCardHeight, isFlinging } =
-    useListController(recitation);
+  const {
+    mountedRange,
+    viewportHeight,
+    spacerHeight,
+    scrollRef,
+    scrollProps,
+    setCardHeight,
+    isFlinging,
+  } = useListController(recitation);
   const windowHeight = useWindowDimensions().height;
 
-  // Both leave enough content below any mounted card for it to reach the top of the viewport.
-  const paddingBottom = mountedRange.end < items.length ? windowHeight : 0;
+  // The minimum height lets the last card reach the top of the viewport.
   const lastCardStyle = [
     styles.lastCard,
     { minHeight: (viewportHeight || windowHeight) + LANDING_INSET },
@@ -35,7 +41,7 @@ export const ItemList = memo(function ItemList({ recitation, onOpenActions }: Pr
   return (
     <Animated.ScrollView
       ref={scrollRef}
-      contentContainerStyle={[styles.content, { paddingBottom }]}
+      contentContainerStyle={styles.content}
       maintainVisibleContentPosition={ANCHOR_FIRST_VISIBLE_CARD}
       scrollEventThrottle={16}
       testID="recitation-list"
@@ -59,6 +65,8 @@ export const ItemList = memo(function ItemList({ recitation, onOpenActions }: Pr
           </View>
         );
       })}
+      {/* Not padding: a change to the content's padding suspends scroll anchoring. */}
+      <View style={{ height: spacerHeight }} />
     </Animated.ScrollView>
   );
 });

@@ -1,22 +1,32 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import type { ScrollViewProps } from 'react-native';
+import { useWindowDimensions, type ScrollViewProps } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { ReaderState } from '../../features/recitation/readerStore';
 import type { Recitation } from '../../features/recitation/recitation';
 import { createFlingDetector } from './flingDetector';
 import {
+  findAnchor,
   findVisibleIndexes,
+  getAnchorOffset,
   getInitialRange,
   getLandingOffset,
   growRange,
+  LANDING_INSET,
+  matchesTotalHeight,
   type IndexRange,
+  type ScrollAnchor,
 } from './listLayout';
 import { useTimedScroll } from './useTimedScroll';
+
+// Offsets are rounded to whole pixels, so a smaller difference is not a scroll.
+const MINIMUM_MOVEMENT = 1;
 
 interface ListController {
   mountedRange: IndexRange;
   viewportHeight: number;
+  /** The space below the mounted cards, which lets any of them reach the top of the viewport. */
+  spacerHeight: number;
   scrollRef: ReturnType<typeof useTimedScroll>['scrollRef'];
   scrollProps: ScrollViewProps;
   setCardHeight(index: number, height: number): void;
@@ -39,37 +49,30 @@ export function useListController({ items, readerStore }: Recitation): ListContr
   const [flingDetector] = useState(createFlingDetector);
   const [finishedRequest, setFinishedRequest] = useState<ReaderState['scrollRequest']>(null);
   const latestRequest = useStore(readerStore, state => state.scrollRequest);
-  const scrollOffset = useRef(0);
-  const hasUnreportedScroll = useRef(false);
+  const windowHeight = useWindowDimensions().height;
+  const anchor = useRef<ScrollAnchor>({ index: mountedRange.start, distance: 0 });
 
   const pendingRequest = latestRequest === finishedRequest ? null : latestRequest;
   const mountedCount = mountedRange.end - mountedRange.start;
   const isMeasured = measuredCount === mountedCount;
-
-  const reportManualScroll = useCallback(() => {
-    const indexes = findVisibleIndexes(heights, scrollOffset.current, viewportHeight);
-    hasUnreportedScroll.current = false;
-    if (indexes) {
-      readerStore.getState().setVisibleRange(...indexes);
-    }
-  }, [heights, readerStore, viewportHeight]);
+  const spacerHeight = mountedRange.end < items.length ? windowHeight : 0;
 
   useEffect(() => {
     if (!isMeasured) {
       return;
     }
     if (pendingRequest) {
-      hasUnreportedScroll.current = false;
       if (heights.has(pendingRequest.index)) {
-        const landingOffset = getLandingOffset(heights, pendingRequest.index);
-        startScroll(scrollOffset.current, landingOffset, () => setFinishedRequest(pendingRequest));
+        const fromOffset = getAnchorOffset(heights, anchor.current);
+        const toOffset = getLandingOffset(heights, pendingRequest.index);
+        startScroll(fromOffset, toOffset, () => setFinishedRequest(pendingRequest));
       } else {
         setMountedRange(growRange(mountedRange, items.length, pendingRequest.index));
       }
     } else if (mountedCount < items.length) {
-      if (scrollOffset.current === 0) {
-        scrollOffset.current = getLandingOffset(heights, mountedRange.start);
-        scrollRef.current?.scrollTo({ y: scrollOffset.current, animated: false });
+      if (getAnchorOffset(heights, anchor.current) === 0) {
+        anchor.current = { index: mountedRange.start, distance: LANDING_INSET };
+        scrollRef.current?.scrollTo({ y: LANDING_INSET, animated: false });
       }
       const frame = requestAnimationFrame(() =>
         setMountedRange(growRange(mountedRange, items.length)),
@@ -87,34 +90,35 @@ export function useListController({ items, readerStore }: Recitation): ListContr
     startScroll,
   ]);
 
-  useEffect(() => {
-    if (isMeasured && hasUnreportedScroll.current) {
-      reportManualScroll();
-    }
-  }, [isMeasured, reportManualScroll]);
-
   const setCardHeight = useCallback(
     (index: number, height: number) => setMeasuredCount(heights.set(index, height).size),
     [heights],
   );
 
+  function reportManualScroll(scrollOffset: number): void {
+    flingDetector.recordScroll();
+    const indexes = findVisibleIndexes(heights, scrollOffset, viewportHeight);
+    if (indexes) {
+      readerStore.getState().setVisibleRange(...indexes);
+    }
+  }
+
   const scrollProps: ScrollViewProps = {
     onLayout: event => setViewportHeight(event.nativeEvent.layout.height),
     onScrollBeginDrag: cancelScroll,
-    onScroll(event) {
-      const { y } = event.nativeEvent.contentOffset;
-      const hasMoved = y !== scrollOffset.current;
-      scrollOffset.current = y;
-      if (!hasMoved || pendingRequest) {
+    onScroll({ nativeEvent: { contentOffset, contentSize } }) {
+      // Scroll and layout events arrive in either order. An offset in another layout than the
+      // measured one would select the wrong card.
+      if (!matchesTotalHeight(heights, contentSize.height - spacerHeight)) {
         return;
       }
-      // While earlier cards mount, the list's own offset corrections resemble a fling.
-      if (mountedRange.start === 0) {
-        flingDetector.recordScroll();
+      // When the cards above change, the list corrects its offset and the anchor does not move.
+      if (Math.abs(contentOffset.y - getAnchorOffset(heights, anchor.current)) < MINIMUM_MOVEMENT) {
+        return;
       }
-      hasUnreportedScroll.current = true;
-      if (isMeasured) {
-        reportManualScroll();
+      anchor.current = findAnchor(heights, contentOffset.y);
+      if (!pendingRequest) {
+        reportManualScroll(contentOffset.y);
       }
     },
   };
@@ -122,6 +126,7 @@ export function useListController({ items, readerStore }: Recitation): ListContr
   return {
     mountedRange,
     viewportHeight,
+    spacerHeight,
     scrollRef,
     scrollProps,
     setCardHeight,

@@ -1,0 +1,34 @@
+import type { Locator } from '@playwright/test';
+
+const IDLE_FRAME_COUNT = 12;
+
+/** The distance from the top of the `list` viewport down to the top of `element`. */
+export async function getOffsetInList(element: Locator, list: Locator): Promise<number> {
+  const listTop = await list.evaluate(node => node.getBoundingClientRect().top);
+  return (await element.evaluate(node => node.getBoundingClientRect().top)) - listTop;
+}
+
+export function getScrollOffset(list: Locator): Promise<number> {
+  return list.evaluate(node => node.scrollTop);
+}
+
+/** Resolves once the offset and the content height of `list` have stopped changing. */
+export function waitForScrollEnd(list: Locator): Promise<void> {
+  return list.evaluate(async (node, requiredFrameCount) => {
+    let previousState = '';
+    let idleFrameCount = 0;
+    while (idleFrameCount < requiredFrameCount) {
+      await new Promise(requestAnimationFrame);
+      const state = `${node.scrollTop} ${node.scrollHeight}`;
+      idleFrameCount = state === previousState ? idleFrameCount + 1 : 0;
+      previousState = state;
+    }
+  }, IDLE_FRAME_COUNT);
+}
+
+/** Scrolls `list` with the mouse wheel. */
+export async function scrollBy(list: Locator, distance: number): Promise<void> {
+  await list.hover();
+  await list.page().mouse.wheel(0, distance);
+  await waitForScrollEnd(list);
+}
