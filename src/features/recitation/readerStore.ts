@@ -29,6 +29,8 @@ export type ReaderStore = StoreApi<ReaderState>;
 interface UndoEntry {
   item: ContentItem;
   delta: number;
+  /** Resolves to whether the count was saved. */
+  write: Promise<boolean>;
 }
 
 /** Decides what each gesture of the reader counts, and where the list scrolls afterwards. */
@@ -59,15 +61,15 @@ export function createReaderStore(
   }
 
   async function addCount(item: ContentItem, delta: number): Promise<void> {
-    const entry = { item, delta };
     const isTargetTap = getExpectedCount(item) + delta >= item.target;
+    const entry = { item, delta, write: changeCount(item, delta) };
     vibrateForTap();
     activateItem(item);
     setUndoEntries([...undoEntries, entry]);
     if (isTargetTap) {
       suspensionCount += 1;
     }
-    if (!(await changeCount(item, delta))) {
+    if (!(await entry.write)) {
       setUndoEntries(undoEntries.filter(other => other !== entry));
     }
     if (isTargetTap) {
@@ -134,6 +136,10 @@ export function createReaderStore(
       }
       const entryIndex = undoEntries.length - 1;
       setUndoEntries(undoEntries.slice(0, entryIndex));
+      // Subtracting a count that was never saved would remove an earlier, saved one.
+      if (!(await entry.write)) {
+        return;
+      }
       if (!(await changeCount(entry.item, -entry.delta))) {
         setUndoEntries([
           ...undoEntries.slice(0, entryIndex),
