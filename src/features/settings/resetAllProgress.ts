@@ -1,3 +1,4 @@
+import type { Refresh } from '../../database/database';
 import { buildCounterReset, buildTargetUpdate } from '../counter/counterRepository';
 import { buildHistoryReset } from '../history/historyRepository';
 import { buildProgressReset } from '../recitation/progressRepository';
@@ -8,15 +9,18 @@ export async function resetAllProgress(stores: Stores): Promise<void> {
   const { counterStore, database, noticeStore, services, todayStore } = stores;
   const { reportWrite, showNotice } = noticeStore.getState();
   const now = services.clock.getNow();
-  const write = database.write([
+  const statements = [
     buildProgressReset(),
     ...buildHistoryReset(),
     buildCounterReset(now),
     buildTargetUpdate(now, null),
-  ]);
-  if (await reportWrite(write)) {
+  ];
+  // Awaiting these reads would deadlock: they are queued behind the write that runs `refresh`.
+  const refresh: Refresh = async () => {
+    counterStore.getState().refreshCounter();
+    todayStore.getState().refreshSummary();
+  };
+  if (await reportWrite(database.write(statements, refresh))) {
     showNotice({ message: 'progressReset' });
   }
-  await counterStore.getState().refreshCounter();
-  await todayStore.getState().refreshSummary();
 }
