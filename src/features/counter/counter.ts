@@ -23,8 +23,9 @@ export function predictRounds(count: number, target: number): { rounds: number; 
 /** Returns null unless `text` is a whole number from 1 to `MAXIMUM_TARGET`. */
 export function parseTarget(text: string): number | null {
   const numeral = normalizeDigits(text).trim();
-  // U+066C is the Arabic thousands separator. A full stop is ambiguous, so it is rejected.
-  if (!/^(\d+|\d[,\s\u066c]\d{3})$/.test(numeral)) {
+  // U+060C is the Arabic comma and U+066C the Arabic thousands separator. A full stop is ambiguous,
+  // so it is rejected.
+  if (!/^(\d+|[1-9][,\s\u060c\u066c]\d{3})$/.test(numeral)) {
     return null;
   }
   const target = Number(numeral.replace(/\D/g, ''));
