@@ -5,7 +5,11 @@ import { PROJECT_DIRECTORY } from './paths';
 const MAX_OUTPUT_BYTES = 16 * 1024 * 1024;
 
 /** Throws only if `command` cannot be started. */
-export function spawnCommand(command: string, args: string[], input?: string): SpawnSyncReturns<string> {
+export function spawnCommand(
+  command: string,
+  args: string[],
+  input?: string,
+): SpawnSyncReturns<string> {
   const result = spawnSync(command, args, {
     cwd: PROJECT_DIRECTORY,
     encoding: 'utf8',

@@ -7,7 +7,9 @@ import { WIDGET_CORE_DIRECTORY, WIDGET_TEST_DIRECTORY } from './paths';
 import type { TestCounts } from './testResults';
 
 const TEST_PACKAGE = 'my.teduh.app.widget.core';
-const DEBIAN_JARS = ['junit4', 'hamcrest', 'sqlite-jdbc'].map(name => `/usr/share/java/${name}.jar`);
+const DEBIAN_JARS = ['junit4', 'hamcrest', 'sqlite-jdbc'].map(
+  name => `/usr/share/java/${name}.jar`,
+);
 
 // Debian ships the JDBC driver's native library outside the jar, where only its own JVM looks.
 const DEBIAN_JNI_DIRECTORIES = ['/usr/lib/x86_64-linux-gnu/jni', '/usr/lib/aarch64-linux-gnu/jni'];
@@ -50,7 +52,14 @@ export function runKotlinTests(outputDirectory: string): TestCounts {
   const jarPath = path.join(outputDirectory, 'widget-tests.jar');
   createMigratedDatabase(databasePath);
   runCommand('kotlinc', [
-    WIDGET_CORE_DIRECTORY, WIDGET_TEST_DIRECTORY, '-Werror', '-include-runtime', '-classpath', classpath, '-d', jarPath,
+    WIDGET_CORE_DIRECTORY,
+    WIDGET_TEST_DIRECTORY,
+    '-Werror',
+    '-include-runtime',
+    '-classpath',
+    classpath,
+    '-d',
+    jarPath,
   ]);
   const { stdout, stderr } = spawnCommand('java', [
     `-Djava.library.path=${DEBIAN_JNI_DIRECTORIES.join(path.delimiter)}`,

@@ -8,7 +8,8 @@ import { WIDGET_CORE_DIRECTORY } from './paths';
 /** The version in Android 7 (API 24), the app's minSdk. */
 const MINIMUM_SQLITE_VERSION = '3.9.2';
 
-function runSql(databasePath: string, statements: string[]): string {
+/** Stops at the first failed statement and throws. `options` are flags of the sqlite3 shell. */
+export function runSql(databasePath: string, statements: string[], options: string[] = []): string {
   const command = process.env.SQLITE_3_9_2 ?? 'sqlite3';
   const [version] = runCommand(command, ['--version']).split(' ');
   if (version !== MINIMUM_SQLITE_VERSION) {
@@ -16,7 +17,7 @@ function runSql(databasePath: string, statements: string[]): string {
       `"${command}" is SQLite ${version}. Set SQLITE_3_9_2 to a sqlite3 ${MINIMUM_SQLITE_VERSION} executable.`,
     );
   }
-  return runCommand(command, ['-bail', databasePath], `${statements.join(';\n')};\n`);
+  return runCommand(command, ['-bail', ...options, databasePath], `${statements.join(';\n')};\n`);
 }
 
 export function createMigratedDatabase(databasePath: string): void {

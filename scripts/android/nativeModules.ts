@@ -10,7 +10,10 @@ interface LinkedLibrary {
 
 const GENERATED_SPEC_PATH =
   'android/app/build/generated/source/codegen/java/com/facebook/fbreact/specs/NativeWidgetsSpec.java';
-const MODULE_PATH = path.join(ANDROID_SOURCE_DIRECTORY, 'main/java/my/teduh/app/widget/WidgetsModule.kt');
+const MODULE_PATH = path.join(
+  ANDROID_SOURCE_DIRECTORY,
+  'main/java/my/teduh/app/widget/WidgetsModule.kt',
+);
 
 function readLinkedLibraries(): Record<string, LinkedLibrary> {
   return JSON.parse(runCommand('react-native', ['config'])).dependencies;
@@ -47,7 +50,15 @@ export function readLibraryManifests(): string[] {
 
 /** Runs codegen for both platforms and compares the generated class with its implementation. */
 export function findCodegenErrors(outputDirectory: string): string[] {
-  runCommand('react-native', ['codegen', '--source', 'app', '--platform', 'all', '--outputPath', outputDirectory]);
+  runCommand('react-native', [
+    'codegen',
+    '--source',
+    'app',
+    '--platform',
+    'all',
+    '--outputPath',
+    outputDirectory,
+  ]);
   const spec = fs.readFileSync(path.join(outputDirectory, GENERATED_SPEC_PATH), 'utf8');
   const implementation = fs.readFileSync(MODULE_PATH, 'utf8');
   return [...spec.matchAll(/public abstract \S+ (\w+)\(/g)]

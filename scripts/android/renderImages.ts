@@ -23,8 +23,13 @@ async function renderIcon(size: number, logoScale: number, background = ''): Pro
   const canvas = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="0 0 100 100">${background}</svg>`;
   // An even margin keeps the logo centered to the pixel.
   const margin = Math.round((size * (1 - logoScale)) / 2);
-  const logo = await sharp(LOGO_PATH).resize(size - 2 * margin).toBuffer();
-  return sharp(Buffer.from(canvas)).composite([{ input: logo }]).png().toBuffer();
+  const logo = await sharp(LOGO_PATH)
+    .resize(size - 2 * margin)
+    .toBuffer();
+  return sharp(Buffer.from(canvas))
+    .composite([{ input: logo }])
+    .png()
+    .toBuffer();
 }
 
 function writeResource(resourcePath: string, image: Buffer): void {
@@ -49,7 +54,9 @@ async function writeAndroidIcons(): Promise<void> {
 
 async function writeIosIcon(): Promise<void> {
   // App Store Connect rejects an icon with an alpha channel.
-  await sharp(await renderIcon(1024, 0.76, SQUARE_BACKGROUND)).removeAlpha().toFile(IOS_ICON_PATH);
+  await sharp(await renderIcon(1024, 0.76, SQUARE_BACKGROUND))
+    .removeAlpha()
+    .toFile(IOS_ICON_PATH);
 }
 
 async function writeWidgetPreviews(): Promise<void> {

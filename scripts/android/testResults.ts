@@ -12,6 +12,14 @@ export function runCheck(name: string, findErrors: () => string[]): TestCounts {
   });
 }
 
+export async function runAsyncCheck(
+  name: string,
+  findErrors: () => Promise<string[]>,
+): Promise<TestCounts> {
+  const errors = await findErrors().catch((error: unknown) => [String(error)]);
+  return runCheck(name, () => errors);
+}
+
 /** Runs a group of tests and prints the outcome. An exception counts as one failure. */
 export function runSuite(name: string, runTests: () => TestCounts): TestCounts {
   let counts: TestCounts;

@@ -1,5 +1,10 @@
 import { findUnsupportedViews } from './layouts';
-import { findBackupErrors, findExportedComponents, findPermissionErrors, findUnresolvedClasses } from './manifest';
+import {
+  findBackupErrors,
+  findExportedComponents,
+  findPermissionErrors,
+  findUnresolvedClasses,
+} from './manifest';
 import { findTranslationErrors, findUnresolvedReferences } from './resources';
 import { MAIN_MANIFEST, readSources, RELEASE_MANIFEST } from './sources';
 
@@ -29,7 +34,9 @@ test('reports an undefined XML reference', () => {
 test('reports a resource that exists only in dark mode', () => {
   const sources = editSource('main/res/values/colors.xml', 'name="page"', 'name="renamed"');
 
-  expect(findUnresolvedReferences(sources)).toEqual(['main/res/values/styles.xml: color/page is not defined']);
+  expect(findUnresolvedReferences(sources)).toEqual([
+    'main/res/values/styles.xml: color/page is not defined',
+  ]);
 });
 
 test('reports a missing translation', () => {
@@ -41,7 +48,9 @@ test('reports a missing translation', () => {
 test('reports a translation with a different format specifier', () => {
   const sources = editSource(MALAY_STRINGS, 'Esok, %1$s', 'Esok, %1$d');
 
-  expect(findTranslationErrors(sources)).toEqual([expect.stringContaining('string/prayer_widget_tomorrow')]);
+  expect(findTranslationErrors(sources)).toEqual([
+    expect.stringContaining('string/prayer_widget_tomorrow'),
+  ]);
 });
 
 test('reports a view that RemoteViews cannot inflate', () => {
@@ -53,7 +62,9 @@ test('reports a view that RemoteViews cannot inflate', () => {
 test('reports an undefined manifest class', () => {
   const sources = editSource(MAIN_MANIFEST, '.widget.CounterTapReceiver', '.widget.Absent');
 
-  expect(findUnresolvedClasses(sources)).toEqual([`${MAIN_MANIFEST}: class .widget.Absent is not defined`]);
+  expect(findUnresolvedClasses(sources)).toEqual([
+    `${MAIN_MANIFEST}: class .widget.Absent is not defined`,
+  ]);
 });
 
 test('reports an exported receiver', () => {
@@ -71,7 +82,9 @@ test('reports enabled cloud backup', () => {
 test('reports a permission that a library merges in', () => {
   const libraryManifest = '<uses-permission android:name="android.permission.CAMERA" />';
 
-  expect(findPermissionErrors(readSources(), [libraryManifest])).toEqual(['the release build requests android.permission.CAMERA']);
+  expect(findPermissionErrors(readSources(), [libraryManifest])).toEqual([
+    'the release build requests android.permission.CAMERA',
+  ]);
 });
 
 test('accepts a library permission that the release manifest removes', () => {
@@ -83,11 +96,15 @@ test('accepts a library permission that the release manifest removes', () => {
 test('reports a missing permission', () => {
   const sources = editSource(MAIN_MANIFEST, /<uses-permission .*VIBRATE.*/, '');
 
-  expect(findPermissionErrors(sources, [])).toEqual(['the release build lacks android.permission.VIBRATE']);
+  expect(findPermissionErrors(sources, [])).toEqual([
+    'the release build lacks android.permission.VIBRATE',
+  ]);
 });
 
 test('reports a release manifest that does not remove INTERNET', () => {
   const sources = editSource(RELEASE_MANIFEST, /<uses-permission .*INTERNET.*/, '');
 
-  expect(findPermissionErrors(sources, [])).toEqual([`${RELEASE_MANIFEST} must remove android.permission.INTERNET`]);
+  expect(findPermissionErrors(sources, [])).toEqual([
+    `${RELEASE_MANIFEST} must remove android.permission.INTERNET`,
+  ]);
 });

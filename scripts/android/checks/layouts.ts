@@ -2,9 +2,24 @@ import { filterSources, parseTags, type Sources } from './sources';
 
 // The classes that RemoteViews inflates on API 24. Any other makes the widget fail to load.
 const REMOTE_VIEW_CLASSES = new Set([
-  'AdapterViewFlipper', 'AnalogClock', 'Button', 'Chronometer', 'FrameLayout', 'GridLayout',
-  'GridView', 'ImageButton', 'ImageView', 'LinearLayout', 'ListView', 'ProgressBar',
-  'RelativeLayout', 'StackView', 'TextClock', 'TextView', 'ViewFlipper', 'ViewStub',
+  'AdapterViewFlipper',
+  'AnalogClock',
+  'Button',
+  'Chronometer',
+  'FrameLayout',
+  'GridLayout',
+  'GridView',
+  'ImageButton',
+  'ImageView',
+  'LinearLayout',
+  'ListView',
+  'ProgressBar',
+  'RelativeLayout',
+  'StackView',
+  'TextClock',
+  'TextView',
+  'ViewFlipper',
+  'ViewStub',
 ]);
 
 /** Every layout of the app is a widget layout. */
