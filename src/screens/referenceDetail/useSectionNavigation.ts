@@ -41,15 +41,24 @@ export function useSectionNavigation(
     }
   }, [mountedCount, sections]);
 
-  // A jump waits until every section is measured, so that the list is long enough to reach it.
+  // A jump waits until every section is mounted and measured, so that the list is long enough to
+  // reach it. A section that mounts again after a choice still has its previous height.
+  const canJump =
+    mountedCount >= sections.length && Number.isFinite(getSectionTop(sections.length));
+
   useEffect(() => {
-    if (jumpIndex !== null && Number.isFinite(getSectionTop(sections.length))) {
+    if (jumpIndex === null || !canJump) {
+      return;
+    }
+    // Each new height restarts this wait, so the jump follows the layout that a choice causes.
+    const frame = requestAnimationFrame(() => {
       // The first section includes the choices above it.
       scrollRef.current?.scrollTo({ y: jumpIndex && getSectionTop(jumpIndex), animated: false });
       setCurrentIndex(jumpIndex);
       setJumpIndex(null);
-    }
-  }, [getSectionTop, jumpIndex, scrollRef, sections]);
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [canJump, getSectionTop, jumpIndex, scrollRef]);
 
   const setSectionHeight = useCallback(
     (id: string, height: number) => setHeights(previous => ({ ...previous, [id]: height })),
@@ -60,6 +69,8 @@ export function useSectionNavigation(
     mountedCount,
     currentIndex,
     scrollProps: {
+      // Keeps the section in view when the text size changes the height of those above it.
+      maintainVisibleContentPosition: { minIndexForVisible: 0 },
       onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
         const isAtEnd = contentOffset.y + layoutMeasurement.height >= contentSize.height - 1;
         const threshold = isAtEnd ? contentSize.height : contentOffset.y + CURRENT_SECTION_MARGIN;
