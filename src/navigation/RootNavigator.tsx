@@ -14,7 +14,8 @@ import { ReferenceListScreen } from '../screens/referenceList/ReferenceListScree
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { useServices } from '../services/servicesContext';
 import { useColors } from '../theme/themeContext';
-import { widgetLinking, type RouteParams } from './routes';
+import type { RouteParams } from './routes';
+import { widgetLinking } from './widgetLinking';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 

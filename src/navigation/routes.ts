@@ -1,4 +1,3 @@
-import type { LinkingOptions } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { ReferenceTopicId } from '../data/referenceTypes';
@@ -23,12 +22,3 @@ declare global {
     interface RootParamList extends RouteParams {}
   }
 }
-
-/** The widgets open `teduh://location`, `teduh://counter` and `teduh://settings/widget`. */
-export const widgetLinking: LinkingOptions<RouteParams> = {
-  prefixes: ['teduh://'],
-  config: {
-    initialRouteName: 'Home',
-    screens: { Home: ':sheet?', Counter: 'counter', Settings: 'settings/:section?' },
-  },
-};

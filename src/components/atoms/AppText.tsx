@@ -11,7 +11,7 @@ interface Props extends TextProps {
   align?: 'center' | 'right';
 }
 
-const TITLE_VARIANTS: TextVariant[] = ['display', 'pageTitle'];
+const TITLE_VARIANTS: TextVariant[] = ['display', 'pageTitle', 'sheetTitle'];
 
 export function AppText({
   variant = 'body',

@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/spacing';
+import { useIsNarrowWindow } from '../../theme/useIsNarrowWindow';
 import { AppText } from '../atoms/AppText';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 export interface PageTitleProps {
   eyebrow: string;
@@ -19,7 +18,7 @@ export function PageTitle({
   actions,
   eyebrowTestID,
 }: PageTitleProps): ReactElement {
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   return (
     <View style={styles.row}>
       <View style={styles.text}>

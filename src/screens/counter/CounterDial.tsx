@@ -12,7 +12,7 @@ import { useCounter } from '../../features/storesContext';
 import { durations } from '../../theme/motion';
 import { spacing } from '../../theme/spacing';
 import { createThemedStyles } from '../../theme/themeContext';
-import { typography } from '../../theme/typography';
+import { fontScaleLimits, typography } from '../../theme/typography';
 
 const MAXIMUM_DIAMETER = 360;
 
@@ -55,7 +55,11 @@ function CounterHint(): ReactElement {
   const isAtMaximum = useCounter(counter => counter.count === MAXIMUM_COUNT);
   useAnnouncement(isAtMaximum ? t('counter.atMaximum') : null);
   return (
-    <AppText color={isAtMaximum ? 'goldText' : 'textSecondary'} align="center">
+    <AppText
+      color={isAtMaximum ? 'goldText' : 'textSecondary'}
+      align="center"
+      maxFontSizeMultiplier={fontScaleLimits.grid}
+    >
       {t(isAtMaximum ? 'counter.atMaximum' : 'counter.hint')}
     </AppText>
   );

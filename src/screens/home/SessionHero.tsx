@@ -16,6 +16,8 @@ import { getProgressRatio, type SessionProgress } from '../../features/today/day
 import { radii } from '../../theme/radii';
 import { spacing } from '../../theme/spacing';
 import { createThemedStyles } from '../../theme/themeContext';
+import { fontScaleLimits } from '../../theme/typography';
+import { useIsNarrowWindow } from '../../theme/useIsNarrowWindow';
 import { HeroBackground } from './HeroBackground';
 
 const RING_SIZE = 76;
@@ -30,6 +32,7 @@ function getStartAction(progress: SessionProgress): 'start' | 'continue' | 'read
 export function SessionHero(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   const navigation = useNavigation();
   const { date, session, version, summary, selectVersion } = useToday(today => today);
   const progress = summary.progress[session][version];
@@ -41,11 +44,11 @@ export function SessionHero(): ReactElement {
       <HeroBackground session={session} starInset={spacing.lg + RING_SIZE / 2} />
       <View style={styles.summary}>
         <View style={styles.titles}>
-          <AppText variant="eyebrow" color="gold">
+          <AppText variant="eyebrow" color="gold" maxFontSizeMultiplier={fontScaleLimits.title}>
             {t('home.litany')}
           </AppText>
           <AppText
-            variant="display"
+            variant={isNarrow ? 'pageTitle' : 'display'}
             color="onFilled"
             adjustsFontSizeToFit
             numberOfLines={1}

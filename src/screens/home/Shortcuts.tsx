@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/atoms/AppText';
 import { Icon } from '../../components/atoms/Icon';
@@ -27,6 +27,8 @@ export function Shortcuts(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  // Large system text needs two columns.
+  const minWidth = useWindowDimensions().fontScale > 1.1 ? '50%' : '22%';
   return (
     <View style={styles.row}>
       {SHORTCUTS.map(({ name, route, glyph }) => (
@@ -34,7 +36,7 @@ export function Shortcuts(): ReactElement {
           key={name}
           label={t(`${name}.title`)}
           onPress={() => navigation.navigate(route)}
-          style={styles.shortcut}
+          style={[styles.shortcut, { minWidth }]}
           testID={`home-open-${name}`}
         >
           <View style={styles.tile}>
@@ -49,7 +51,7 @@ export function Shortcuts(): ReactElement {
 
 const useStyles = createThemedStyles(colors => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: spacing.xxs, rowGap: spacing.sm },
-  shortcut: { alignItems: 'center', flexGrow: 1, gap: spacing.xs, minWidth: '22%' },
+  shortcut: { alignItems: 'center', flexGrow: 1, gap: spacing.xs },
   tile: {
     alignItems: 'center',
     backgroundColor: colors.surfaceMiddle,

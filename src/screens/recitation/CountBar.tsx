@@ -11,6 +11,7 @@ import type { Recitation } from '../../features/recitation/recitation';
 import { radii } from '../../theme/radii';
 import { contentColumn, spacing } from '../../theme/spacing';
 import { createThemedStyles } from '../../theme/themeContext';
+import { useIsNarrowWindow } from '../../theme/useIsNarrowWindow';
 import { CountButton } from './CountButton';
 
 function UndoButton({ readerStore }: { readerStore: ReaderStore }): ReactElement {
@@ -31,8 +32,9 @@ function UndoButton({ readerStore }: { readerStore: ReaderStore }): ReactElement
 export function CountBar({ recitation }: { recitation: Recitation }): ReactElement {
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.sm;
+  const isNarrow = useIsNarrowWindow();
   return (
-    <View style={[styles.bar, { paddingBottom }]}>
+    <View style={[styles.bar, isNarrow && styles.narrowBar, { paddingBottom }]}>
       <UndoButton readerStore={recitation.readerStore} />
       <CountButton recitation={recitation} />
     </View>
@@ -52,4 +54,5 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: spacing.page,
     paddingTop: spacing.sm,
   },
+  narrowBar: { gap: spacing.xs, paddingHorizontal: spacing.xs },
 }));

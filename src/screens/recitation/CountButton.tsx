@@ -5,24 +5,29 @@ import { useStore } from 'zustand';
 
 import { Icon } from '../../components/atoms/Icon';
 import { CheckCheckIcon } from '../../components/atoms/icons';
-import { PressableScale } from '../../components/atoms/PressableScale';
 import { ProgressRing } from '../../components/atoms/ProgressRing';
 import { useAnimatedProgress } from '../../components/atoms/useAnimatedProgress';
+import { AnimatedPressable, usePressScale } from '../../components/atoms/usePressScale';
 import { getCount } from '../../features/recitation/progress';
 import type { Recitation } from '../../features/recitation/recitation';
 import { useSettings } from '../../features/storesContext';
-import { radii } from '../../theme/radii';
 import { spacing } from '../../theme/spacing';
 import { createThemedStyles } from '../../theme/themeContext';
 import { fontScaleLimits, typography } from '../../theme/typography';
+import { useLimitedFontScale } from '../../theme/useLimitedFontScale';
 
 const RING_SIZE = 58;
 
-/** Renders on every tap, so it uses `Text` directly instead of one `AppText` per line. */
+// Fixed for a font scale, so that the list's viewport does not change with the title.
+const BUTTON_HEIGHT = 78;
+
+/** Renders on every tap, so it is one component, without `AppText` or `PressableScale` inside. */
 export function CountButton({ recitation }: { recitation: Recitation }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { countStore, items, readerStore } = recitation;
+  const height = BUTTON_HEIGHT * useLimitedFontScale();
+  const { pressHandlers, scaleStyle } = usePressScale();
   const lang = useSettings(settings => settings.lang);
   const item = useStore(readerStore, ({ activeIndex }) =>
     activeIndex === null ? undefined : items[activeIndex],
@@ -38,12 +43,14 @@ export function CountButton({ recitation }: { recitation: Recitation }): ReactEl
   const lineProps = { maxFontSizeMultiplier: fontScaleLimits.grid, numberOfLines: 2 };
 
   return (
-    <PressableScale
+    <AnimatedPressable
       disabled={!item}
-      label={[title, status, hint].filter(Boolean).join(', ')}
+      aria-label={[title, status, hint].filter(Boolean).join(', ')}
       onPress={readerStore.getState().pressCountButton}
-      style={styles.button}
+      role="button"
+      style={[styles.button, { height }, scaleStyle]}
       testID="recitation-count-button"
+      {...pressHandlers}
     >
       <View style={styles.labels}>
         <Text style={styles.title} {...lineProps}>
@@ -66,7 +73,7 @@ export function CountButton({ recitation }: { recitation: Recitation }): ReactEl
           <Icon glyph={CheckCheckIcon} color="gold" />
         )}
       </View>
-    </PressableScale>
+    </AnimatedPressable>
   );
 }
 
@@ -74,13 +81,11 @@ const useStyles = createThemedStyles(colors => ({
   button: {
     alignItems: 'center',
     backgroundColor: colors.filled,
-    borderRadius: radii.full,
+    borderRadius: BUTTON_HEIGHT / 2,
     flex: 1,
     flexDirection: 'row',
     gap: spacing.xs,
-    // Fixed, so that the list's viewport does not change with the title.
-    height: 78,
-    paddingLeft: spacing.lg,
+    paddingLeft: spacing.page,
     paddingRight: 10,
   },
   labels: { flex: 1 },

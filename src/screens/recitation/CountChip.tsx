@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, useWindowDimensions, View, type AccessibilityActionEvent } from 'react-native';
+import { Text, View, type AccessibilityActionEvent } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Icon } from '../../components/atoms/Icon';
@@ -12,6 +12,7 @@ import { radii } from '../../theme/radii';
 import { spacing } from '../../theme/spacing';
 import { createThemedStyles } from '../../theme/themeContext';
 import { fontScaleLimits, typography } from '../../theme/typography';
+import { useLimitedFontScale } from '../../theme/useLimitedFontScale';
 
 const CHARACTER_WIDTH = 10;
 const SEPARATOR_CHARACTER_COUNT = 1.6;
@@ -28,7 +29,7 @@ interface Props {
 /** The width of the finished chip. It is reserved, so that counting never rewraps the title. */
 function getSlotWidth(target: number, fontScale: number): number {
   const textWidth = CHARACTER_WIDTH * (2 * String(target).length + SEPARATOR_CHARACTER_COUNT);
-  return DECORATION_WIDTH + textWidth * Math.min(fontScale, fontScaleLimits.grid);
+  return DECORATION_WIDTH + textWidth * fontScale;
 }
 
 /** Also the card's control for screen readers, which leaves each verse readable on its own. */
@@ -39,7 +40,7 @@ export function CountChip({ recitation, item, title, onOpenActions }: Props): Re
   const { target } = item;
   const isDone = count === target;
   const { countItem, markItemDone, resetItem } = recitation.readerStore.getState();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useLimitedFontScale();
 
   const actions = [
     { name: 'activate', label: t('recitation.count'), run: countItem },

@@ -1,6 +1,6 @@
 import { memo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   GestureDetector,
   useCompetingGestures,
@@ -23,6 +23,9 @@ import { CountChip } from './CountChip';
 const LONG_PRESS_DURATION_MS = 600;
 const MAXIMUM_TAP_DISTANCE = 12;
 
+// Fits the longest word of a title. With less room, the chip moves to a line of its own.
+const MINIMUM_TITLE_WIDTH = 130;
+
 interface Props {
   recitation: Recitation;
   item: ContentItem;
@@ -41,6 +44,7 @@ export const ItemCard = memo(function ItemCard({
   const { t } = useTranslation();
   const styles = useStyles();
   const isDone = useStore(recitation.countStore, state => isItemDone(item, state.counts));
+  const titleWidth = MINIMUM_TITLE_WIDTH * useWindowDimensions().fontScale;
   const isStoppingFling = useRef(false);
 
   const tap = useTapGesture({
@@ -75,7 +79,7 @@ export const ItemCard = memo(function ItemCard({
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View style={[styles.card, isDone && styles.doneCard]} testID={`item-card-${item.id}`}>
         <View style={styles.header}>
-          <View style={styles.titles}>
+          <View style={[styles.titles, { flexBasis: titleWidth }]}>
             <AppText variant="heading" color="heading" role="heading">
               {title}
             </AppText>
@@ -104,6 +108,12 @@ const useStyles = createThemedStyles(colors => ({
     padding: spacing.page,
   },
   doneCard: { backgroundColor: colors.surfaceLow },
-  header: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },
-  titles: { flex: 1 },
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    justifyContent: 'flex-end',
+  },
+  titles: { flexGrow: 1, flexShrink: 1 },
 }));

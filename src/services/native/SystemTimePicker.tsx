@@ -1,4 +1,4 @@
-import { useContext, useState, type ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 
 import { ColorSchemeContext, useColors } from '../../theme/themeContext';
@@ -6,14 +6,12 @@ import type { TimePickerProps } from '../types';
 
 export function SystemTimePicker(props: TimePickerProps): ReactElement {
   const colorScheme = useContext(ColorSchemeContext);
-  // The iOS picker returns to `date` whenever it receives a different object.
-  const [initialTime] = useState(props.initialTime);
   return (
     <DateTimePickerModal
       buttonTextColorIOS={useColors().heading}
       cancelTextIOS={props.cancelLabel}
       confirmTextIOS={props.confirmLabel}
-      date={initialTime}
+      date={props.initialTime}
       is24Hour={props.is24Hour}
       isDarkModeEnabled={colorScheme === 'dark'}
       isVisible
