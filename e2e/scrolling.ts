@@ -1,6 +1,7 @@
 import type { Locator } from '@playwright/test';
 
 const IDLE_FRAME_COUNT = 12;
+const MOMENTUM_EVENT_COUNT = 8;
 
 /** The distance from the top of the `list` viewport down to the top of `element`. */
 export async function getOffsetInList(element: Locator, list: Locator): Promise<number> {
@@ -24,6 +25,15 @@ export function waitForScrollEnd(list: Locator): Promise<void> {
       previousState = state;
     }
   }, IDLE_FRAME_COUNT);
+}
+
+/** Resolves once `list` has kept scrolling for several frames. */
+export function waitForMomentum(list: Locator): Promise<void> {
+  return list.evaluate(async (node, requiredEventCount) => {
+    for (let eventCount = 0; eventCount < requiredEventCount; eventCount++) {
+      await new Promise(resolve => node.addEventListener('scroll', resolve, { once: true }));
+    }
+  }, MOMENTUM_EVENT_COUNT);
 }
 
 /** Scrolls `list` with the mouse wheel. */

@@ -1,5 +1,8 @@
 const MAXIMUM_EVENT_INTERVAL_MS = 80;
 
+// A busy JavaScript thread can delay an event this long in the middle of a fling.
+const MAXIMUM_STALL_MS = 300;
+
 // A jump, as a screen reader or a layout change makes, reports fewer events than this.
 const MINIMUM_EVENT_COUNT = 3;
 
@@ -16,16 +19,19 @@ export function createFlingDetector(): FlingDetector {
   let lastEventTime = -Infinity;
   let eventCount = 0;
 
-  function hasRecentEvent(): boolean {
+  function hasEventWithin(durationMs: number): boolean {
     const elapsedTime = Date.now() - lastEventTime;
-    return elapsedTime >= 0 && elapsedTime <= MAXIMUM_EVENT_INTERVAL_MS;
+    return elapsedTime >= 0 && elapsedTime <= durationMs;
   }
 
   return {
     recordScroll() {
-      eventCount = hasRecentEvent() ? eventCount + 1 : 1;
+      const maximumInterval =
+        eventCount >= MINIMUM_EVENT_COUNT ? MAXIMUM_STALL_MS : MAXIMUM_EVENT_INTERVAL_MS;
+      eventCount = hasEventWithin(maximumInterval) ? eventCount + 1 : 1;
       lastEventTime = Date.now();
     },
-    isFlinging: () => hasRecentEvent() && eventCount >= MINIMUM_EVENT_COUNT,
+    isFlinging: () =>
+      hasEventWithin(MAXIMUM_EVENT_INTERVAL_MS) && eventCount >= MINIMUM_EVENT_COUNT,
   };
 }
