@@ -1,7 +1,7 @@
-import type { Database, SqlJsStatic } from 'sql.js';
+import type { SqlJsStatic } from 'sql.js';
 
 import type { DatabaseConnection, DatabaseDriver } from '../src/database/connection';
-import { queryRows, runTransaction } from '../test/sqlJs';
+import { SqlJsDatabase } from '../test/sqlJsDatabase';
 
 const STORAGE_KEY = 'teduh.db';
 
@@ -15,24 +15,27 @@ function decodeFile(text: string): Uint8Array {
 
 /** SQLite in WebAssembly. The whole file is saved to `localStorage` with each commit. */
 export function createPersistentDatabase(sqlJs: SqlJsStatic): DatabaseDriver {
-  let loaded: { database: Database; text: string | null } | null = null;
+  let loaded: { database: SqlJsDatabase; text: string | null } | null = null;
 
   /** Loads the file again if another tab has changed it, or if the last save failed. */
-  function getDatabase(): Database {
+  function getDatabase(): SqlJsDatabase {
     const text = localStorage.getItem(STORAGE_KEY);
     if (!loaded || loaded.text !== text) {
       loaded?.database.close();
-      loaded = { database: new sqlJs.Database(text === null ? null : decodeFile(text)), text };
+      loaded = {
+        database: new SqlJsDatabase(sqlJs, text === null ? undefined : decodeFile(text)),
+        text,
+      };
     }
     return loaded.database;
   }
 
   const connection: DatabaseConnection = {
-    query: async statement => queryRows(getDatabase(), statement),
+    query: async statement => getDatabase().queryRows(statement),
     async executeBatch(statements) {
       const database = getDatabase();
-      runTransaction(database, statements);
-      loaded = { database, text: encodeFile(database.export()) };
+      database.runTransaction(statements);
+      loaded = { database, text: encodeFile(database.exportFile()) };
       localStorage.setItem(STORAGE_KEY, loaded.text!);
     },
   };

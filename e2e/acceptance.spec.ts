@@ -1,4 +1,4 @@
-import { changeArabicSize, getVisible, navigateBack, openApp, TODAY } from './app';
+import { changeArabicSize, navigateBack, openApp, TODAY } from './app';
 import { expectCount, openCounter } from './counter';
 import { expect, test } from './fixtures';
 import {
@@ -93,9 +93,9 @@ test('records a completion on the sheet, the badge and the calendar', async ({ p
 
   await finishItem(page, 'morning-dua-rabitah', 1);
 
-  await expect(getVisible(page, 'completion-sheet')).toContainText('Morning complete');
-  await expect(getVisible(page, 'completion-sheet')).toContainText('First session');
-  await getVisible(page, 'completion-close').tap();
+  await expect(page.getByTestId('completion-sheet')).toContainText('Morning complete');
+  await expect(page.getByTestId('completion-sheet')).toContainText('First session');
+  await page.getByTestId('completion-close').tap();
   await page.getByTestId('home-open-achievements').tap();
   await expect(page.getByTestId('achievement-first-session')).toHaveAccessibleName(
     /Earned on 5 Mar/,
@@ -138,9 +138,9 @@ test('ends a round after 33 counter taps and flashes on every tap', async ({ pag
   await openApp(page);
   await openCounter(page);
   await page.getByTestId('counter-open-target').tap();
-  await getVisible(page, 'counter-target-input').fill('33');
-  await getVisible(page, 'counter-target-save').tap();
-  await expect(getVisible(page, 'counter-target-sheet')).toBeHidden();
+  await page.getByTestId('counter-target-input').fill('33');
+  await page.getByTestId('counter-target-save').tap();
+  await expect(page.getByTestId('counter-target-sheet')).toBeHidden();
   await page.clock.pauseAt(Date.now() + 60_000);
 
   for (let tapCount = 1; tapCount <= 33; tapCount++) {

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { expect } from './fixtures';
 
@@ -10,6 +10,8 @@ export interface AppOptions {
   time?: string;
   /** Statements that prepare an in-memory database. Without any, data survives a reload. */
   sql?: string[];
+  /** Other URL switches of the preview. */
+  switches?: Record<string, string>;
 }
 
 /** Unlike `page.clock`, this keeps the browser's own timers and animation frames. */
@@ -26,10 +28,16 @@ async function setSystemTime(page: Page, time: string): Promise<void> {
   }, offset);
 }
 
-export async function openApp(page: Page, options: AppOptions = {}): Promise<void> {
-  const { time = `${TODAY}T07:00`, sql = [] } = options;
+export async function loadPreview(page: Page, options: AppOptions): Promise<void> {
+  const { time = `${TODAY}T07:00`, sql = [], switches = {} } = options;
+  const parameters = new URLSearchParams(switches);
+  sql.forEach(statement => parameters.append('sql', statement));
   await setSystemTime(page, time);
-  await page.goto(`/?${new URLSearchParams(sql.map(statement => ['sql', statement]))}`);
+  await page.goto(`/?${parameters}`);
+}
+
+export async function openApp(page: Page, options: AppOptions = {}): Promise<void> {
+  await loadPreview(page, options);
   await expect(page.getByTestId('home-start')).toBeVisible();
 }
 
@@ -37,16 +45,9 @@ export function buildSettingSql(key: string, value: string | number | boolean): 
   return `INSERT INTO settings (key, value) VALUES ('${key}', '${value}')`;
 }
 
-/**
- * Finds a test ID among the visible elements. A sheet keeps a hidden copy of its content for
- * measurement, and the stack keeps the previous screens mounted.
- */
-export function getVisible(page: Page, testId: string): Locator {
-  return page.getByTestId(testId).filter({ visible: true });
-}
-
 export async function navigateBack(page: Page): Promise<void> {
-  await getVisible(page, 'navigate-back').tap();
+  // The stack keeps the previous screens mounted.
+  await page.getByTestId('navigate-back').filter({ visible: true }).tap();
 }
 
 export async function throttleCpu(page: Page, rate: number): Promise<void> {
@@ -62,7 +63,7 @@ export async function changeArabicSize(
 ): Promise<void> {
   const step = toSize > fromSize ? 2 : -2;
   for (let size = fromSize; size !== toSize; size += step) {
-    await getVisible(page, step > 0 ? 'text-size-increase' : 'text-size-decrease').tap();
-    await expect(getVisible(page, 'text-size-preview')).toHaveCSS('font-size', `${size + step}px`);
+    await page.getByTestId(step > 0 ? 'text-size-increase' : 'text-size-decrease').tap();
+    await expect(page.getByTestId('text-size-preview')).toHaveCSS('font-size', `${size + step}px`);
   }
 }

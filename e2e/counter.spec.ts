@@ -1,4 +1,4 @@
-import { getVisible, openApp } from './app';
+import { openApp } from './app';
 import { expectCount, openCounter } from './counter';
 import { expect, test } from './fixtures';
 import { getCenter } from './touchscreen';
@@ -77,11 +77,11 @@ for (const [name, testId] of [
 test('does not count a tap on a button', async ({ page }) => {
   await page.getByTestId('counter-vibration').tap();
   await page.getByTestId('counter-reset').tap();
-  await getVisible(page, 'confirm-cancel').tap();
-  await expect(getVisible(page, 'confirm-sheet')).toBeHidden();
+  await page.getByTestId('confirm-cancel').tap();
+  await expect(page.getByTestId('confirm-sheet')).toBeHidden();
   await page.getByTestId('counter-open-target').tap();
-  await getVisible(page, 'counter-target-save').tap();
-  await expect(getVisible(page, 'counter-target-sheet')).toBeHidden();
+  await page.getByTestId('counter-target-save').tap();
+  await expect(page.getByTestId('counter-target-sheet')).toBeHidden();
   await page.getByTestId('navigate-back').tap();
 
   await openCounter(page);

@@ -1,4 +1,4 @@
-import { getVisible, openApp, TODAY } from './app';
+import { openApp, TODAY } from './app';
 import { expect, test } from './fixtures';
 import { expectLandedOn, finishItem, getItems, openReader } from './reader';
 
@@ -15,7 +15,7 @@ test('finishes the full evening litany in 209 taps, landing on every card', asyn
   }
 
   expect(tapCount).toBe(209);
-  await expect(getVisible(page, 'completion-sheet')).toContainText('Evening complete');
-  await getVisible(page, 'completion-close').tap();
+  await expect(page.getByTestId('completion-sheet')).toContainText('Evening complete');
+  await page.getByTestId('completion-close').tap();
   await expect(page.getByTestId('home-progress')).toHaveText('Full version completed');
 });

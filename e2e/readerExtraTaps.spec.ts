@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getVisible, openApp } from './app';
+import { openApp } from './app';
 import { expect, test } from './fixtures';
 import {
   buildProgressSql,
@@ -57,8 +57,8 @@ for (const reducedMotion of ['no-preference', 'reduce'] as const) {
 
       await tapRepeatedly(page, touch, await getCenter(getCountButton(page)));
 
-      await getVisible(page, 'completion-close').tap({ trial: true });
-      await expect(getVisible(page, 'completion-sheet')).toBeInViewport();
+      await page.getByTestId('completion-close').tap({ trial: true });
+      await expect(page.getByTestId('completion-sheet')).toBeInViewport();
     });
 
     test('on the last card do not dismiss the completion sheet', async ({ page, touch }) => {
@@ -66,11 +66,11 @@ for (const reducedMotion of ['no-preference', 'reduce'] as const) {
       const point = await getCardPoint(page, 'morning-dua-rabitah');
 
       await tapRepeatedly(page, touch, point);
-      await expect(getVisible(page, 'completion-close')).toBeEnabled();
+      await expect(page.getByTestId('completion-close')).toBeEnabled();
       await touch.tap(point);
 
-      await getVisible(page, 'completion-close').tap({ trial: true });
-      await expect(getVisible(page, 'completion-sheet')).toBeInViewport();
+      await page.getByTestId('completion-close').tap({ trial: true });
+      await expect(page.getByTestId('completion-sheet')).toBeInViewport();
     });
   });
 }

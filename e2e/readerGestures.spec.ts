@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getVisible, openApp } from './app';
+import { openApp } from './app';
 import { expect, test } from './fixtures';
 import {
   buildProgressSql,
@@ -84,9 +84,9 @@ test('opens the actions on a long press and does not count it', async ({ page, t
   const point = await getCardPoint(page, ITEM_ID);
 
   await touch.press(point);
-  await expect(getVisible(page, 'item-actions-sheet')).toBeVisible();
+  await expect(page.getByTestId('item-actions-sheet')).toBeVisible();
   await touch.release(point);
 
   await expectNothingCounted(page);
-  await expect(getVisible(page, 'item-actions-sheet')).toBeInViewport();
+  await expect(page.getByTestId('item-actions-sheet')).toBeInViewport();
 });

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { ContentItem } from '../src/data/types';
-import { changeArabicSize, getVisible, openApp } from './app';
+import { changeArabicSize, openApp } from './app';
 import { expect, test } from './fixtures';
 import {
   buildProgressSql,
@@ -34,8 +34,8 @@ async function scrollToCard(page: Page, itemId: string): Promise<void> {
 async function changeSizeInSheet(page: Page, fromSize: number, toSize: number): Promise<void> {
   await page.getByTestId('open-text-sheet').tap();
   await changeArabicSize(page, fromSize, toSize);
-  await getVisible(page, 'text-sheet-close').tap();
-  await expect(getVisible(page, 'text-sheet')).toBeHidden();
+  await page.getByTestId('text-sheet-close').tap();
+  await expect(page.getByTestId('text-sheet')).toBeHidden();
   await expect(page.getByTestId('arabic-text').first()).toHaveCSS('font-size', `${toSize}px`);
   await waitForScrollEnd(getList(page));
 }
@@ -59,10 +59,10 @@ test('keeps the current card in view when transliteration is switched off', asyn
   await openReaderAt(page, 'morning-raditu-billah');
 
   await page.getByTestId('open-text-sheet').tap();
-  await getVisible(page, 'text-translit').tap();
+  await page.getByTestId('text-translit').tap();
 
   await expect(page.getByTestId('translit-text')).toHaveCount(0);
-  await getVisible(page, 'text-sheet-close').tap();
+  await page.getByTestId('text-sheet-close').tap();
   await expectLandedOn(page, 'morning-raditu-billah');
   await expect(getCountButton(page)).toHaveAccessibleName(
     'Content with Allah, 0 of 3, Tap to count',
@@ -111,11 +111,11 @@ test('returns to the top after Reset session', async ({ page }) => {
   const { x, y } = await getCardPoint(page, 'morning-al-ikhlas');
   await page.mouse.move(x, y);
   await page.mouse.down();
-  await expect(getVisible(page, 'item-actions-sheet')).toBeVisible();
+  await expect(page.getByTestId('item-actions-sheet')).toBeVisible();
   await page.mouse.up();
 
-  await getVisible(page, 'session-reset').tap();
-  await getVisible(page, 'confirm-accept').tap();
+  await page.getByTestId('session-reset').tap();
+  await page.getByTestId('confirm-accept').tap();
 
   await expect(getChip(page, 'morning-istiadhah')).toHaveText('0 / 1');
   await expectLandedOn(page, 'morning-istiadhah');

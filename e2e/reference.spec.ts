@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { changeArabicSize, getVisible, openApp, throttleCpu } from './app';
+import { changeArabicSize, openApp, throttleCpu } from './app';
 import { expect, test } from './fixtures';
 import { openTopic } from './reference';
 import { getOffsetInList, waitForScrollEnd } from './scrolling';
@@ -93,7 +93,7 @@ test('stays on its section when the Arabic size changes', async ({ page }) => {
 
   await page.getByTestId('open-text-sheet').tap();
   await changeArabicSize(page, 28, 34);
-  await getVisible(page, 'text-sheet-close').tap();
+  await page.getByTestId('text-sheet-close').tap();
 
   await expectSectionAtTop(page, 'closing-dua');
 });

@@ -1,4 +1,4 @@
-import type { Database, SqlJsStatic } from 'sql.js';
+import type { SqlJsStatic } from 'sql.js';
 
 import type {
   DatabaseConnection,
@@ -6,7 +6,7 @@ import type {
   SqlValue,
   Statement,
 } from '../src/database/connection';
-import { queryRows, runTransaction } from './sqlJs';
+import { SqlJsDatabase } from './sqlJsDatabase';
 
 export type WriteFault =
   /** Rejects without a commit. */
@@ -31,22 +31,22 @@ export class MemoryDatabase implements DatabaseDriver, DatabaseConnection {
   readonly queries: Statement[] = [];
   readonly archivedFiles: Uint8Array[] = [];
 
-  private database: Database;
+  private database: SqlJsDatabase;
 
   constructor(
     private readonly sqlJs: SqlJsStatic,
     file?: Uint8Array,
   ) {
-    this.database = new sqlJs.Database(file);
+    this.database = new SqlJsDatabase(sqlJs, file);
   }
 
   /** Runs `sql` at once and without faults, as a second writer or for an assertion. */
   runSql<Row>(sql: string, params?: SqlValue[]): Row[] {
-    return queryRows(this.database, { sql, params });
+    return this.database.queryRows({ sql, params });
   }
 
   exportFile(): Uint8Array {
-    return this.database.export();
+    return this.database.exportFile();
   }
 
   async open(): Promise<DatabaseConnection> {
@@ -58,7 +58,7 @@ export class MemoryDatabase implements DatabaseDriver, DatabaseConnection {
 
   async archive(): Promise<void> {
     this.archivedFiles.push(this.exportFile());
-    this.database = new this.sqlJs.Database();
+    this.database = new SqlJsDatabase(this.sqlJs);
     this.openError = null;
   }
 
@@ -67,7 +67,7 @@ export class MemoryDatabase implements DatabaseDriver, DatabaseConnection {
     if (this.readError) {
       throw this.readError;
     }
-    return queryRows(this.database, statement);
+    return this.database.queryRows(statement);
   }
 
   async executeBatch(statements: Statement[]): Promise<void> {
@@ -80,7 +80,7 @@ export class MemoryDatabase implements DatabaseDriver, DatabaseConnection {
       throw new Error(fault === 'error' ? 'disk I/O error' : 'database or disk is full');
     }
     if (fault !== 'noResponse') {
-      runTransaction(this.database, statements);
+      this.database.runTransaction(statements);
     }
     if (fault) {
       await new Promise(() => {});

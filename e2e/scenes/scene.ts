@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { TODAY } from '../app';
+import { loadPreview, TODAY } from '../app';
 import { expect } from '../fixtures';
 
 /** Taps the element with this test ID, or runs any other action. */
@@ -41,10 +41,11 @@ export async function openScene(
   scene: Scene,
   extras: Pick<Scene, 'switches' | 'sql'> = {},
 ): Promise<void> {
-  const switches = { database: 'memory', ...scene.switches, ...extras.switches };
-  const sqlSwitches = [...(scene.sql ?? []), ...(extras.sql ?? [])].map(sql => ['sql', sql]);
-  await page.clock.install({ time: `${TODAY}T${scene.time ?? '07:00'}:00+08:00` });
-  await page.goto(`/?${new URLSearchParams([...Object.entries(switches), ...sqlSwitches])}`);
+  await loadPreview(page, {
+    time: `${TODAY}T${scene.time ?? '07:00'}`,
+    switches: { database: 'memory', ...scene.switches, ...extras.switches },
+    sql: [...(scene.sql ?? []), ...(extras.sql ?? [])],
+  });
   for (const step of scene.steps ?? []) {
     await (typeof step === 'string' ? page.getByTestId(step).click() : step(page));
   }

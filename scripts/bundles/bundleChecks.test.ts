@@ -21,7 +21,7 @@ test('rejects bytecode above the size limit', () => {
   ]);
 });
 
-test.each(['dev/main.tsx', 'test/sqlJs.ts', 'node_modules/sql.js/dist/sql-wasm.js'])(
+test.each(['dev/main.tsx', 'test/seeds.ts', 'node_modules/sql.js/dist/sql-wasm.js'])(
   'rejects a bundle that contains %s',
   sourcePath => {
     expect(findBundleErrors({ ...validBundle, sourcePaths: [sourcePath] })).toEqual([

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedProps, type SharedValue } from 'react-native-reanimated';
-import Svg, { Circle } from 'react-native-svg';
+import Svg, { Circle, G } from 'react-native-svg';
 
 import { useColors } from '../../theme/themeContext';
 
@@ -24,7 +24,7 @@ export const ProgressRing = memo(function ProgressRing({
   const colors = useColors();
   const radius = CENTER - thickness / 2;
   const circumference = 2 * Math.PI * radius;
-  const circleProps = { cx: CENTER, cy: CENTER, r: radius, fill: 'none', strokeWidth: thickness };
+  const circleProps = { cx: CENTER, cy: CENTER, r: radius };
   const arcProps = useAnimatedProps(() => ({
     strokeDashoffset: circumference * (1 - progress.get()),
     // A round cap would leave a dot at zero.
@@ -32,14 +32,12 @@ export const ProgressRing = memo(function ProgressRing({
   }));
   return (
     <Svg aria-hidden height="100%" style={styles.ring} viewBox="0 0 100 100" width="100%">
-      <Circle {...circleProps} stroke={colors.onFilledTrack} />
-      <AnimatedCircle
-        {...circleProps}
-        animatedProps={arcProps}
-        stroke={colors.gold}
-        strokeDasharray={circumference}
-        strokeLinecap="round"
-      />
+      <G fill="none" strokeWidth={thickness}>
+        <Circle {...circleProps} stroke={colors.onFilledTrack} />
+        <G stroke={colors.gold} strokeDasharray={circumference} strokeLinecap="round">
+          <AnimatedCircle {...circleProps} animatedProps={arcProps} />
+        </G>
+      </G>
     </Svg>
   );
 });

@@ -6,7 +6,7 @@ import type { Refresh } from '../../database/database';
 import type { Dependencies } from '../dependencies';
 import type { AchievementId } from '../history/achievements';
 import { buildAchievementUnlock, readUnlockTimes } from '../history/historyRepository';
-import { countDoneItems, getCount, type Counts } from './progress';
+import { countDoneItems, getCount, sumTargets, type Counts } from './progress';
 import {
   buildCompletionInsert,
   buildCountChange,
@@ -39,6 +39,8 @@ export async function loadCountStore(
   const initialUnlockTimes = await database.read(readUnlockTimes);
   let expectedCounts = { ...initialCounts };
   let pendingWriteCount = 0;
+  // An upper bound of the stored total, whichever writes fail or commit late.
+  let maximumTotalCount = items.reduce((sum, item) => sum + getCount(item, initialCounts), 0);
 
   const refresh: Refresh = async query => {
     const counts = await readCounts(query, key);
@@ -51,6 +53,14 @@ export async function loadCountStore(
 
   function getExpectedCounts(): Counts {
     return pendingWriteCount > 0 ? expectedCounts : store.getState().counts;
+  }
+
+  /** SQL decides whether the session is complete, because a pending write may still fail. */
+  function buildCompletionCheck(): Statement[] {
+    const now = services.clock.getNow();
+    return maximumTotalCount < sumTargets(items)
+      ? []
+      : [buildCompletionInsert(key, items, now), buildAchievementUnlock(key, now)];
   }
 
   async function saveCounts(statements: Statement[], counts: Counts, isTap: boolean) {
@@ -68,15 +78,9 @@ export async function loadCountStore(
     newAchievementIds: [],
     getExpectedCount: item => getCount(item, getExpectedCounts()),
     changeCount(item, delta) {
-      const now = services.clock.getNow();
       const counts = getExpectedCounts();
-      // SQL decides whether this change completes the session, because an earlier write that is
-      // still pending may fail.
-      const statements = [
-        buildCountChange(key, item, delta),
-        buildCompletionInsert(key, items, now),
-        buildAchievementUnlock(key, now),
-      ];
+      maximumTotalCount += Math.max(0, delta);
+      const statements = [buildCountChange(key, item, delta), ...buildCompletionCheck()];
       const expectedCount = Math.max(0, getCount(item, counts) + delta);
       return saveCounts(statements, { ...counts, [item.id]: expectedCount }, delta === 1);
     },

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View, type AccessibilityActionEvent } from 'react-native';
+import { Text, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Icon } from '../../components/atoms/Icon';
@@ -9,13 +9,14 @@ import type { ContentItem } from '../../data/types';
 import { getCount } from '../../features/recitation/progress';
 import type { Recitation } from '../../features/recitation/recitation';
 import { radii } from '../../theme/radii';
-import { spacing } from '../../theme/spacing';
+import { createLayoutBoundary, spacing } from '../../theme/spacing';
 import { createThemedStyles } from '../../theme/themeContext';
 import { fontScaleLimits, typography } from '../../theme/typography';
 import { useLimitedFontScale } from '../../theme/useLimitedFontScale';
 
 const CHARACTER_WIDTH = 10;
 const SEPARATOR_CHARACTER_COUNT = 1.6;
+const CHIP_HEIGHT = 34;
 const CHECK_SIZE = 14;
 const DECORATION_WIDTH = 2 * spacing.sm + CHECK_SIZE + spacing.xxs;
 
@@ -40,39 +41,46 @@ export function CountChip({ recitation, item, title, onOpenActions }: Props): Re
   const { target } = item;
   const isDone = count === target;
   const { countItem, markItemDone, resetItem } = recitation.readerStore.getState();
-  const fontScale = useLimitedFontScale();
+  const width = getSlotWidth(target, useLimitedFontScale());
 
-  const actions = [
-    { name: 'activate', label: t('recitation.count'), run: countItem },
-    { name: 'markDone', label: t('recitation.markDone'), run: markItemDone },
-    { name: 'resetItem', label: t('recitation.resetItem'), run: resetItem },
-    { name: 'longpress', label: t('recitation.moreActions'), run: onOpenActions },
-  ];
-
-  function runAction({ nativeEvent }: AccessibilityActionEvent): void {
-    actions.find(action => action.name === nativeEvent.actionName)?.run(item);
-  }
+  const actions = useMemo(
+    () => [
+      { name: 'activate', label: t('recitation.count') },
+      { name: 'markDone', label: t('recitation.markDone') },
+      { name: 'resetItem', label: t('recitation.resetItem') },
+      { name: 'longpress', label: t('recitation.moreActions') },
+    ],
+    [t],
+  );
+  const handlers: Record<string, (item: ContentItem) => void> = {
+    activate: countItem,
+    markDone: markItemDone,
+    resetItem,
+    longpress: onOpenActions,
+  };
 
   const status = isDone ? t('common.done') : t('common.countOfTarget', { current: count, target });
 
   return (
     <View
-      accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
+      accessibilityActions={actions}
       accessible
       aria-label={`${title}, ${status}`}
-      onAccessibilityAction={runAction}
+      onAccessibilityAction={event => handlers[event.nativeEvent.actionName]?.(item)}
       role="button"
-      style={[styles.slot, { width: getSlotWidth(target, fontScale) }]}
+      style={{ height: CHIP_HEIGHT, width }}
     >
-      <View style={[styles.chip, count > 0 && styles.startedChip, isDone && styles.doneChip]}>
-        {isDone && <Icon glyph={CheckIcon} color="onFilled" size={CHECK_SIZE} />}
-        <Text
-          style={[styles.text, count > 0 && styles.startedText, isDone && styles.doneText]}
-          testID={`item-count-${item.id}`}
-          maxFontSizeMultiplier={fontScaleLimits.grid}
-        >
-          {count} / {target}
-        </Text>
+      <View style={[createLayoutBoundary(width, CHIP_HEIGHT), styles.slot]}>
+        <View style={[styles.chip, count > 0 && styles.startedChip, isDone && styles.doneChip]}>
+          {isDone && <Icon glyph={CheckIcon} color="onFilled" size={CHECK_SIZE} />}
+          <Text
+            style={[styles.text, count > 0 && styles.startedText, isDone && styles.doneText]}
+            testID={`item-count-${item.id}`}
+            maxFontSizeMultiplier={fontScaleLimits.grid}
+          >
+            {count} / {target}
+          </Text>
+        </View>
       </View>
     </View>
   );
@@ -86,7 +94,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.full,
     flexDirection: 'row',
     gap: spacing.xxs,
-    height: 34,
+    height: CHIP_HEIGHT,
     paddingHorizontal: spacing.sm,
   },
   startedChip: { backgroundColor: colors.gold },

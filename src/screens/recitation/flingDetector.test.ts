@@ -35,10 +35,11 @@ test('ends the fling when no event arrives for more than 80 ms', () => {
   expect(detector.isFlinging()).toBe(false);
 });
 
-test('ends the fling when the clock is set back', () => {
+test('ends the fling on time when the wall clock is set back', () => {
   const detector = createScrolledDetector(3, 16);
 
   jest.setSystemTime(Date.now() - 60_000);
+  jest.advanceTimersByTime(81);
 
   expect(detector.isFlinging()).toBe(false);
 });

@@ -1,3 +1,6 @@
+// React Native provides this monotonic clock, but does not declare its type.
+declare const performance: { now(): number };
+
 const MAXIMUM_EVENT_INTERVAL_MS = 80;
 
 // A busy JavaScript thread can delay an event this long in the middle of a fling.
@@ -20,8 +23,7 @@ export function createFlingDetector(): FlingDetector {
   let eventCount = 0;
 
   function hasEventWithin(durationMs: number): boolean {
-    const elapsedTime = Date.now() - lastEventTime;
-    return elapsedTime >= 0 && elapsedTime <= durationMs;
+    return performance.now() - lastEventTime <= durationMs;
   }
 
   return {
@@ -29,7 +31,7 @@ export function createFlingDetector(): FlingDetector {
       const maximumInterval =
         eventCount >= MINIMUM_EVENT_COUNT ? MAXIMUM_STALL_MS : MAXIMUM_EVENT_INTERVAL_MS;
       eventCount = hasEventWithin(maximumInterval) ? eventCount + 1 : 1;
-      lastEventTime = Date.now();
+      lastEventTime = performance.now();
     },
     isFlinging: () =>
       hasEventWithin(MAXIMUM_EVENT_INTERVAL_MS) && eventCount >= MINIMUM_EVENT_COUNT,
