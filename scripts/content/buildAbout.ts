@@ -47,8 +47,14 @@ function describePackage(name: string): Work {
   return { name, copyright: /^Copyright .*/m.exec(readLicenceText(name))?.[0] ?? '' };
 }
 
+/** The first line is the font's copyright line. */
+function readFontLicence(fontName: string): string {
+  const packageName = `@expo-google-fonts/${fontName.toLowerCase().replaceAll(' ', '-')}`;
+  return readLicenceText(packageName, /^LICENSE_FONT$/);
+}
+
 function describeFont(name: string): Work {
-  return { name, copyright: `Copyright The ${name} Project Authors` };
+  return { name, copyright: readFontLicence(name).split('\n')[0]! };
 }
 
 /** Collects the app's version, and the licences of its direct dependencies and fonts. */
@@ -59,7 +65,7 @@ export function buildAbout(): { appVersion: string; licences: Licence[] } {
     name => readManifest(getPackageDirectory(name)).license === 'MIT',
   );
   const mitText = readLicenceText('react');
-  const fontText = readLicenceText('@expo-google-fonts/manrope', /^LICENSE_FONT$/);
+  const fontText = readFontLicence('Manrope');
   const licences = [
     { works: mitNames.map(describePackage), text: mitText.slice(mitText.indexOf(MIT_TEXT_START)) },
     ...packageNames

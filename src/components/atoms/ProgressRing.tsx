@@ -34,9 +34,13 @@ export const ProgressRing = memo(function ProgressRing({
     <Svg aria-hidden height="100%" style={styles.ring} viewBox="0 0 100 100" width="100%">
       <G fill="none" strokeWidth={thickness}>
         <Circle {...circleProps} stroke={colors.onFilledTrack} />
-        <G stroke={colors.gold} strokeDasharray={circumference} strokeLinecap="round">
-          <AnimatedCircle {...circleProps} animatedProps={arcProps} />
-        </G>
+        <AnimatedCircle
+          {...circleProps}
+          animatedProps={arcProps}
+          stroke={colors.gold}
+          strokeDasharray={circumference}
+          strokeLinecap="round"
+        />
       </G>
     </Svg>
   );

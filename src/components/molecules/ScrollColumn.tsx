@@ -13,6 +13,8 @@ export function ScrollColumn({ contentContainerStyle, ...props }: Props): ReactE
   return (
     <ScrollView
       contentContainerStyle={[styles.column, { paddingBottom }, contentContainerStyle]}
+      // A sheet inside this view would otherwise lose its first tap to dismissing the keyboard.
+      keyboardShouldPersistTaps="handled"
       // Lets a hardware keyboard scroll a page that holds no control.
       tabIndex={0}
       {...props}

@@ -80,7 +80,7 @@ const useStyles = createThemedStyles(colors => ({
     minHeight: TOUCH_TARGET_SIZE,
     paddingBottom: 2,
   },
-  selected: { backgroundColor: colors.surfaceMiddle, borderColor: colors.surfaceMiddle },
+  selected: { backgroundColor: colors.surfaceHigh, borderColor: colors.surfaceHigh },
   today: { borderColor: colors.heading },
   number: { lineHeight: 20 },
   dots: { flexDirection: 'row', gap: spacing.xxs },
