@@ -25,7 +25,6 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
   const month = toMonthKey(selectedDate);
   const load = useCallback(() => loadMonthHistory(database, month), [database, month]);
   const { data: history, hasFailed, retry } = useLoad(load);
-  const completions = history?.completions ?? [];
 
   function moveMonth(monthCount: number): void {
     const newMonth = addMonths(month, monthCount);
@@ -58,18 +57,17 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
       eyebrow={formatDate(selectedDate, 'year')}
       title={formatDate(selectedDate, 'month')}
     >
-      {hasFailed ? (
-        <LoadFailure onRetry={retry} />
-      ) : (
+      {hasFailed && <LoadFailure onRetry={retry} />}
+      {history && (
         <MonthGrid
-          completions={completions}
+          completions={history.completions}
           onSelectDate={setSelectedDate}
           selectedDate={selectedDate}
           today={today}
         />
       )}
       {history?.hasHistory === true && (
-        <DaySessions completions={completions} date={selectedDate} />
+        <DaySessions completions={history.completions} date={selectedDate} />
       )}
       {history?.hasHistory === false && (
         <MessageState

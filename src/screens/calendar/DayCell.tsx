@@ -1,10 +1,9 @@
 import dayjs from 'dayjs';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { AppText } from '../../components/atoms/AppText';
-import { PressableScale } from '../../components/atoms/PressableScale';
 import { SessionDot } from '../../components/atoms/SessionDot';
 import type { DateKey } from '../../features/time/dates';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -41,13 +40,14 @@ export const DayCell = memo(function DayCell({
     hasEvening && t('calendar.completed.evening'),
   ];
 
+  // A plain `Pressable`, which avoids 31 animated styles per month.
   return (
-    <PressableScale
+    <Pressable
       aria-checked={isSelected}
-      label={labelParts.filter(Boolean).join(', ')}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={() => onSelect(date)}
       role="radio"
-      style={styles.cell}
+      style={({ pressed }) => [styles.cell, pressed && styles.pressed]}
       testID={`calendar-day-${date}`}
     >
       <View style={[styles.frame, isSelected && styles.selected, date === today && styles.today]}>
@@ -64,12 +64,13 @@ export const DayCell = memo(function DayCell({
           <SessionDot isFilled={hasEvening} session="evening" testID={`calendar-evening-${date}`} />
         </View>
       </View>
-    </PressableScale>
+    </Pressable>
   );
 });
 
 const useStyles = createThemedStyles(colors => ({
   cell: { flex: 1, paddingVertical: 1 },
+  pressed: { opacity: 0.5 },
   frame: {
     alignItems: 'center',
     borderColor: colors.card,
