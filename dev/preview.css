@@ -49,6 +49,16 @@ body {
   scrollbar-width: none;
 }
 
+/* A phone draws no focus ring around a text field. The field's own border shows the focus. */
+input {
+  outline: none;
+}
+
+/* The count chip has a fixed size. Without this, Chromium lays out every card after each tap. */
+[data-testid^='item-card-'] [role='button'] {
+  contain: strict;
+}
+
 @media (min-width: 520px) {
   body {
     background: #1a2d27;

@@ -49,7 +49,7 @@ export async function createTouchscreen(page: Page): Promise<Touchscreen> {
   }
 
   // Chromium derives the velocity from the timestamps, which makes it independent of CPU load.
-  async function swipe(from: Point, to: Point, stepSeconds: number): Promise<void> {
+  async function dispatchSwipe(from: Point, to: Point, stepSeconds: number): Promise<void> {
     const endTime = Date.now() / 1000;
     const startTime = endTime - MOVE_STEP_COUNT * stepSeconds;
     await dispatchTouch('touchStart', [from], startTime);
@@ -69,7 +69,7 @@ export async function createTouchscreen(page: Page): Promise<Touchscreen> {
       // Sent together, so that a slow round trip cannot turn the tap into a long press.
       await Promise.all([dispatchTouch('touchStart', [point]), dispatchTouch('touchEnd', [point])]);
     },
-    drag: (from, to) => swipe(from, to, DRAG_STEP_SECONDS),
-    fling: (from, to) => swipe(from, to, FLING_STEP_SECONDS),
+    drag: (from, to) => dispatchSwipe(from, to, DRAG_STEP_SECONDS),
+    fling: (from, to) => dispatchSwipe(from, to, FLING_STEP_SECONDS),
   };
 }

@@ -2,9 +2,9 @@ import { act } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState, Linking } from 'react-native';
 
 import type { FakeServices } from './fakeServices';
+import { MINUTE_MS } from '../src/features/time/durations';
 import { advanceTime } from './renderApp';
 
-const MINUTE_MS = 60_000;
 // Long enough for the batches of the prayer cache, each of which waits for a timer.
 const RESUME_DURATION_MS = 20;
 

@@ -1,6 +1,6 @@
 import { spawnSync, type SpawnSyncReturns } from 'node:child_process';
 
-import { PROJECT_DIRECTORY } from './paths';
+import { PROJECT_DIRECTORY } from '../projectDirectory';
 
 const MAX_OUTPUT_BYTES = 16 * 1024 * 1024;
 

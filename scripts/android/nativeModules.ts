@@ -2,7 +2,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 import { runCommand } from './commands';
-import { ANDROID_SOURCE_DIRECTORY, PROJECT_DIRECTORY } from './paths';
+import { PROJECT_DIRECTORY } from '../projectDirectory';
+import { ANDROID_SOURCE_DIRECTORY } from './paths';
 
 interface LinkedLibrary {
   platforms: { android: { sourceDir: string } | null; ios: object | null };

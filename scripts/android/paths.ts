@@ -1,6 +1,7 @@
 import path from 'node:path';
 
-export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
+import { PROJECT_DIRECTORY } from '../projectDirectory';
+
 export const ANDROID_SOURCE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'android/app/src');
 export const RESOURCE_DIRECTORY = path.join(ANDROID_SOURCE_DIRECTORY, 'main/res');
 export const WIDGET_CORE_DIRECTORY = path.join(

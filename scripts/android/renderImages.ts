@@ -3,7 +3,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
 
-import { PROJECT_DIRECTORY, RESOURCE_DIRECTORY } from './paths';
+import { PROJECT_DIRECTORY } from '../projectDirectory';
+import { RESOURCE_DIRECTORY } from './paths';
 import { drawCounterPreview, drawPrayerPreview } from './widgetPreviews';
 
 const LOGO_PATH = path.join(PROJECT_DIRECTORY, 'assets/logo.svg');

@@ -2,7 +2,8 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { PROJECT_DIRECTORY, readJsonFile } from '../content/jsonFiles';
+import { PROJECT_DIRECTORY } from '../projectDirectory';
+import { readJsonFile } from '../content/jsonFiles';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dist', 'bundles');
 const MODULES_DIRECTORY = path.join(PROJECT_DIRECTORY, 'node_modules');

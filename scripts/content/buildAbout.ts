@@ -1,7 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { PROJECT_DIRECTORY, readJsonFile } from './jsonFiles';
+import { PROJECT_DIRECTORY } from '../projectDirectory';
+import { readJsonFile } from './jsonFiles';
 
 interface PackageManifest {
   version: string;

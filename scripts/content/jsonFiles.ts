@@ -1,7 +1,8 @@
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-export const PROJECT_DIRECTORY = path.resolve(__dirname, '..', '..');
+import { PROJECT_DIRECTORY } from '../projectDirectory';
+
 export const CONTENT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'content');
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'src', 'data', 'generated');
 

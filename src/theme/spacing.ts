@@ -1,13 +1,6 @@
-import type { ViewStyle } from 'react-native';
-
 export const spacing = { xxs: 4, xs: 8, sm: 12, md: 16, page: 20, lg: 24, xl: 32 } as const;
 
 export const TOUCH_TARGET_SIZE = 48;
 
 /** Centers content at a readable width on tablets. */
 export const contentColumn = { alignSelf: 'center', maxWidth: 640, width: '100%' } as const;
-
-/** Fills a parent of fixed size, so that a change inside it needs no layout outside it. */
-export function createLayoutBoundary(width: number, height: number): ViewStyle {
-  return { height, overflow: 'hidden', position: 'absolute', width };
-}

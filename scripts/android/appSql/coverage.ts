@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { PROJECT_DIRECTORY } from '../paths';
+import { PROJECT_DIRECTORY } from '../../projectDirectory';
 import type { Step } from './scenario';
 
 const SOURCE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'src');

@@ -74,9 +74,6 @@ const useStyles = createThemedStyles(colors => ({
     fontSize: 16,
     minHeight: 50,
     minWidth: 0,
-    // The box shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     padding: 0,
   },
 }));

@@ -19,7 +19,7 @@ function createConfiguration(overrides = {}) {
   };
 }
 
-function calculate(date, coordinates, overrides = {}) {
+function calculateTimes(date, coordinates, overrides = {}) {
   return calculatePrayerTimes(date, coordinates, createConfiguration(overrides));
 }
 
@@ -42,14 +42,14 @@ describe('official timetables', () => {
     ['SBH07', ['05:19', '12:30', '15:47', '18:30', '19:39']],
     ['SWK12', ['05:42', '12:55', '16:08', '18:56', '20:06']],
   ])('is within one minute of JAKIM in zone %s', (zone, officialTimes) => {
-    const times = calculate('2027-03-01', KUALA_LUMPUR, { method: 'jakim', zone });
+    const times = calculateTimes('2027-03-01', KUALA_LUMPUR, { method: 'jakim', zone });
 
     const errors = listErrorMinutes(times, '2027-03-01', '+08:00', officialTimes);
     expect(Math.max(...errors)).toBeLessThanOrEqual(1);
   });
 
   it('is within one minute of MUIS in Singapore', () => {
-    const times = calculate(
+    const times = calculateTimes(
       '2020-01-01',
       { latitude: 1.3521, longitude: 103.8198 },
       { method: 'singapore' },
@@ -66,7 +66,7 @@ describe('official timetables', () => {
   });
 
   it('is within one minute of Kemenag in Jakarta', () => {
-    const times = calculate(
+    const times = calculateTimes(
       '2026-02-01',
       { latitude: -6.1751, longitude: 106.8272 },
       { method: 'kemenag' },
@@ -85,19 +85,19 @@ describe('official timetables', () => {
 
 describe('configuration', () => {
   it('delays only Asr under the Hanafi rule', () => {
-    const standard = calculate('2027-03-01', KUALA_LUMPUR);
+    const standard = calculateTimes('2027-03-01', KUALA_LUMPUR);
 
-    const hanafi = calculate('2027-03-01', KUALA_LUMPUR, { asrRule: 'hanafi' });
+    const hanafi = calculateTimes('2027-03-01', KUALA_LUMPUR, { asrRule: 'hanafi' });
 
     expect(hanafi.asr).toBeGreaterThan(standard.asr + 45 * 60_000);
     expect({ ...hanafi, asr: standard.asr }).toEqual(standard);
   });
 
   it('adds each adjustment to its own prayer', () => {
-    const base = calculate('2027-03-01', KUALA_LUMPUR, { method: 'jakim' });
+    const base = calculateTimes('2027-03-01', KUALA_LUMPUR, { method: 'jakim' });
     const adjustments = { fajr: -30, dhuhr: 1, asr: 0, maghrib: 3, isha: 30 };
 
-    const adjusted = calculate('2027-03-01', KUALA_LUMPUR, { method: 'jakim', adjustments });
+    const adjusted = calculateTimes('2027-03-01', KUALA_LUMPUR, { method: 'jakim', adjustments });
 
     expect(PRAYERS.map(prayer => (adjusted[prayer] - base[prayer]) / 60_000)).toEqual([
       -30, 1, 0, 3, 30,
@@ -107,7 +107,7 @@ describe('configuration', () => {
   it('keeps Isha one minute after Maghrib when the adjustments would reverse them', () => {
     const adjustments = { ...NO_ADJUSTMENTS, maghrib: 30, isha: -30 };
 
-    const times = calculate('2027-03-01', KUALA_LUMPUR, { method: 'tehran', adjustments });
+    const times = calculateTimes('2027-03-01', KUALA_LUMPUR, { method: 'tehran', adjustments });
 
     expect(times.isha - times.maghrib).toBe(60_000);
   });
@@ -124,7 +124,7 @@ describe('configuration', () => {
       { adjustments: { ...NO_ADJUSTMENTS, asr: 31 } },
     ],
   ])('rejects an invalid value of %s', (parameterName, date, coordinates, overrides) => {
-    expect(() => calculate(date, coordinates, overrides)).toThrow(parameterName);
+    expect(() => calculateTimes(date, coordinates, overrides)).toThrow(parameterName);
   });
 });
 
@@ -132,7 +132,7 @@ describe('high latitudes', () => {
   it('has only Dhuhr and Asr during the polar day in Tromsø', () => {
     setTimeZone('Europe/Oslo');
 
-    expect(formatTimes(calculate('2027-06-21', TROMSO))).toEqual([
+    expect(formatTimes(calculateTimes('2027-06-21', TROMSO))).toEqual([
       null,
       '12:47',
       '17:58',
@@ -144,7 +144,7 @@ describe('high latitudes', () => {
   it('has no Asr or Maghrib during the polar night in Tromsø', () => {
     setTimeZone('Europe/Oslo');
 
-    expect(formatTimes(calculate('2027-12-21', TROMSO))).toEqual([
+    expect(formatTimes(calculateTimes('2027-12-21', TROMSO))).toEqual([
       '06:28',
       '11:43',
       null,
@@ -156,7 +156,7 @@ describe('high latitudes', () => {
   it('limits twilight to a seventh of the night in London in June', () => {
     setTimeZone('Europe/London');
 
-    expect(formatTimes(calculate('2027-06-21', LONDON))).toEqual([
+    expect(formatTimes(calculateTimes('2027-06-21', LONDON))).toEqual([
       '03:40',
       '13:03',
       '17:25',
@@ -168,8 +168,8 @@ describe('high latitudes', () => {
   it('limits twilight in the southern summer too', () => {
     const ushuaia = { latitude: -54.8, longitude: -68.3 };
 
-    const { isha } = calculate('2027-12-21', ushuaia);
-    const { fajr } = calculate('2027-12-22', ushuaia);
+    const { isha } = calculateTimes('2027-12-21', ushuaia);
+    const { fajr } = calculateTimes('2027-12-22', ushuaia);
 
     expect(fajr - isha).toBeGreaterThan(4 * 3_600_000);
   });
@@ -177,15 +177,15 @@ describe('high latitudes', () => {
   it('moves Fajr rather than Dhuhr when the adjustments would reverse them', () => {
     const location = { latitude: -84.25, longitude: 0 };
     const adjustments = { ...NO_ADJUSTMENTS, fajr: 30, dhuhr: -30 };
-    const base = calculate('2027-06-21', location, { method: 'tehran' });
+    const base = calculateTimes('2027-06-21', location, { method: 'tehran' });
 
-    const times = calculate('2027-06-21', location, { method: 'tehran', adjustments });
+    const times = calculateTimes('2027-06-21', location, { method: 'tehran', adjustments });
 
     expect([times.fajr, times.dhuhr].map(time => (time - base.dhuhr) / 60_000)).toEqual([-31, -30]);
   });
 
   it('omits an Isha that would follow the next Fajr', () => {
-    const times = calculate(
+    const times = calculateTimes(
       '2027-06-21',
       { latitude: 65.5, longitude: 22 },
       { method: 'ummAlQura' },
@@ -199,19 +199,19 @@ describe('time zones', () => {
   it('follows the clock change on a daylight-saving day', () => {
     setTimeZone('Europe/London');
 
-    expect(toTimeOfDay(calculate('2027-03-27', LONDON).dhuhr)).toBe('12:07');
-    expect(toTimeOfDay(calculate('2027-03-28', LONDON).dhuhr)).toBe('13:07');
+    expect(toTimeOfDay(calculateTimes('2027-03-27', LONDON).dhuhr)).toBe('12:07');
+    expect(toTimeOfDay(calculateTimes('2027-03-28', LONDON).dhuhr)).toBe('13:07');
   });
 
   it.each(['UTC', 'America/Santiago', 'Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
     'returns the same instants on a device in %s',
     timeZone => {
       // Santiago has no 00:00 on this date.
-      const expected = calculate('2027-09-05', KUALA_LUMPUR);
+      const expected = calculateTimes('2027-09-05', KUALA_LUMPUR);
 
       setTimeZone(timeZone);
 
-      expect(calculate('2027-09-05', KUALA_LUMPUR)).toEqual(expected);
+      expect(calculateTimes('2027-09-05', KUALA_LUMPUR)).toEqual(expected);
     },
   );
 });
@@ -239,7 +239,7 @@ describe('any input', () => {
   const consecutiveDays = fc
     .tuple(dates, locations, configurations)
     .map(([date, location, overrides]) =>
-      [date, addDays(date, 1)].map(day => calculate(day, location, overrides)),
+      [date, addDays(date, 1)].map(day => calculateTimes(day, location, overrides)),
     );
   const options = { seed: 2027, numRuns: 2000 };
 

@@ -37,7 +37,7 @@ export async function loadCountStore(
 ): Promise<CountStore> {
   const initialCounts = await database.read(query => readCounts(query, key));
   const initialUnlockTimes = await database.read(readUnlockTimes);
-  let expectedCounts = { ...initialCounts };
+  let expectedCounts = initialCounts;
   let pendingWriteCount = 0;
   // An upper bound of the stored total, whichever writes fail or commit late.
   let maximumTotalCount = items.reduce((sum, item) => sum + getCount(item, initialCounts), 0);
@@ -63,7 +63,11 @@ export async function loadCountStore(
       : [buildCompletionInsert(key, items, now), buildAchievementUnlock(key, now)];
   }
 
-  async function saveCounts(statements: Statement[], counts: Counts, isTap: boolean) {
+  async function saveCounts(
+    statements: Statement[],
+    counts: Counts,
+    isTap: boolean,
+  ): Promise<boolean> {
     expectedCounts = counts;
     pendingWriteCount += 1;
     const isSaved = await noticeStore

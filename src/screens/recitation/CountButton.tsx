@@ -11,7 +11,7 @@ import { AnimatedPressable, usePressScale } from '../../components/atoms/usePres
 import { getCount } from '../../features/recitation/progress';
 import type { Recitation } from '../../features/recitation/recitation';
 import { useSettings } from '../../features/storesContext';
-import { createLayoutBoundary, spacing } from '../../theme/spacing';
+import { spacing } from '../../theme/spacing';
 import { createThemedStyles } from '../../theme/themeContext';
 import { fontScaleLimits, typography } from '../../theme/typography';
 import { useLimitedFontScale } from '../../theme/useLimitedFontScale';
@@ -60,20 +60,18 @@ export function CountButton({ recitation }: { recitation: Recitation }): ReactEl
           {hint}
         </Text>
       </View>
-      <View style={styles.ringSlot}>
-        <View style={styles.ring}>
-          <ProgressRing progress={ringProgress} thickness={7} />
-          {item ? (
-            <Text
-              allowFontScaling={false}
-              style={[styles.count, item.target > 9 && styles.longCount]}
-            >
-              {count}/{item.target}
-            </Text>
-          ) : (
-            <Icon glyph={CheckCheckIcon} color="gold" />
-          )}
-        </View>
+      <View style={styles.ring}>
+        <ProgressRing progress={ringProgress} thickness={7} />
+        {item ? (
+          <Text
+            allowFontScaling={false}
+            style={[styles.count, item.target > 9 && styles.longCount]}
+          >
+            {count}/{item.target}
+          </Text>
+        ) : (
+          <Icon glyph={CheckCheckIcon} color="gold" />
+        )}
       </View>
     </AnimatedPressable>
   );
@@ -93,12 +91,7 @@ const useStyles = createThemedStyles(colors => ({
   labels: { flex: 1 },
   title: { ...typography.label, color: colors.onFilled, lineHeight: 20 },
   hint: { ...typography.caption, color: colors.onFilledSecondary },
-  ringSlot: { height: RING_SIZE, width: RING_SIZE },
-  ring: {
-    ...createLayoutBoundary(RING_SIZE, RING_SIZE),
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  ring: { alignItems: 'center', height: RING_SIZE, justifyContent: 'center', width: RING_SIZE },
   count: { ...typography.number, color: colors.onFilled },
   longCount: { fontSize: typography.caption.fontSize },
 }));

@@ -9,7 +9,7 @@ import type { ContentItem } from '../../data/types';
 import { getCount } from '../../features/recitation/progress';
 import type { Recitation } from '../../features/recitation/recitation';
 import { radii } from '../../theme/radii';
-import { createLayoutBoundary, spacing } from '../../theme/spacing';
+import { spacing } from '../../theme/spacing';
 import { createThemedStyles } from '../../theme/themeContext';
 import { fontScaleLimits, typography } from '../../theme/typography';
 import { useLimitedFontScale } from '../../theme/useLimitedFontScale';
@@ -68,26 +68,24 @@ export function CountChip({ recitation, item, title, onOpenActions }: Props): Re
       aria-label={`${title}, ${status}`}
       onAccessibilityAction={event => handlers[event.nativeEvent.actionName]?.(item)}
       role="button"
-      style={{ height: CHIP_HEIGHT, width }}
+      style={[styles.slot, { width }]}
     >
-      <View style={[createLayoutBoundary(width, CHIP_HEIGHT), styles.slot]}>
-        <View style={[styles.chip, count > 0 && styles.startedChip, isDone && styles.doneChip]}>
-          {isDone && <Icon glyph={CheckIcon} color="onFilled" size={CHECK_SIZE} />}
-          <Text
-            style={[styles.text, count > 0 && styles.startedText, isDone && styles.doneText]}
-            testID={`item-count-${item.id}`}
-            maxFontSizeMultiplier={fontScaleLimits.grid}
-          >
-            {count} / {target}
-          </Text>
-        </View>
+      <View style={[styles.chip, count > 0 && styles.startedChip, isDone && styles.doneChip]}>
+        {isDone && <Icon glyph={CheckIcon} color="onFilled" size={CHECK_SIZE} />}
+        <Text
+          style={[styles.text, count > 0 && styles.startedText, isDone && styles.doneText]}
+          testID={`item-count-${item.id}`}
+          maxFontSizeMultiplier={fontScaleLimits.grid}
+        >
+          {count} / {target}
+        </Text>
       </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  slot: { alignItems: 'flex-end' },
+  slot: { alignItems: 'flex-end', height: CHIP_HEIGHT },
   chip: {
     alignItems: 'center',
     backgroundColor: colors.surfaceMiddle,
