@@ -143,3 +143,37 @@ for (const cpuRate of [1, 4]) {
     await expect(getCountButton(page)).toHaveAccessibleName(/^As-Saffat.*Tap to count$/);
   });
 }
+
+/** Delivers the list's own layout event `delayMs` after those of its cards. */
+async function delayViewportLayout(page: Page, delayMs: number): Promise<void> {
+  await page.addInitScript(delay => {
+    window.ResizeObserver = class extends ResizeObserver {
+      constructor(callback: ResizeObserverCallback) {
+        super((entries, observer) => {
+          const listEntries = entries.filter(entry =>
+            entry.target.matches('[data-testid="recitation-list"]'),
+          );
+          callback(
+            entries.filter(entry => !listEntries.includes(entry)),
+            observer,
+          );
+          setTimeout(() => callback(listEntries, observer), delay);
+        });
+      }
+    };
+  }, delayMs);
+}
+
+for (const delayMs of [4, 12, 24]) {
+  test(`opens on the last item when the viewport is measured ${delayMs} ms late`, async ({
+    page,
+  }) => {
+    await page.clock.install();
+    await delayViewportLayout(page, delayMs);
+    await openHomeAt(page, 'morning-dua-rabitah');
+
+    await openReader(page, 'full');
+
+    await expectLandedOn(page, 'morning-dua-rabitah');
+  });
+}

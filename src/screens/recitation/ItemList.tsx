@@ -7,7 +7,7 @@ import type { Recitation } from '../../features/recitation/recitation';
 import { useTextOptions } from '../../features/settings/useTextOptions';
 import { contentColumn, spacing } from '../../theme/spacing';
 import { ItemCard } from './ItemCard';
-import { CARD_GAP, LANDING_INSET } from './listLayout';
+import { CARD_GAP } from './listLayout';
 import { useListController } from './useListController';
 
 const ANCHOR_FIRST_VISIBLE_CARD = { minIndexForVisible: 0 };
@@ -21,22 +21,13 @@ export const ItemList = memo(function ItemList({ recitation, onOpenActions }: Pr
   const { items } = recitation;
   // Deferred, so that the size slider stays responsive while every card is laid out again.
   const textOptions = useDeferredValue(useTextOptions());
-  const {
-    mountedRange,
-    viewportHeight,
-    spacerHeight,
-    scrollRef,
-    scrollProps,
-    setCardHeight,
-    isFlinging,
-  } = useListController(recitation);
+  const { mountedRange, spacerHeight, scrollRef, scrollProps, setCardHeight, isFlinging } =
+    useListController(recitation);
   const windowHeight = useWindowDimensions().height;
 
-  // The minimum height lets the last card reach the top of the viewport.
-  const lastCardStyle = [
-    styles.lastCard,
-    { minHeight: (viewportHeight || windowHeight) + LANDING_INSET },
-  ];
+  // The minimum height lets the last card reach the top of the viewport. It does not use the
+  // measured viewport, because resizing the anchor card while others mount can lose the position.
+  const lastCardStyle = [styles.lastCard, { minHeight: windowHeight }];
 
   return (
     <Animated.ScrollView

@@ -24,7 +24,6 @@ const MINIMUM_MOVEMENT = 1;
 
 interface ListController {
   mountedRange: IndexRange;
-  viewportHeight: number;
   /** The space below the mounted cards, which lets any of them reach the top of the viewport. */
   spacerHeight: number;
   scrollRef: ReturnType<typeof useTimedScroll>['scrollRef'];
@@ -125,7 +124,6 @@ export function useListController({ items, readerStore }: Recitation): ListContr
 
   return {
     mountedRange,
-    viewportHeight,
     spacerHeight,
     scrollRef,
     scrollProps,
